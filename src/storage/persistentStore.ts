@@ -1,0 +1,113 @@
+import { isEmpty, isEqual } from 'lodash-es';
+import type { KeyValueStorage } from '../services/appServices';
+import { createTaskQueue } from '../services/taskQueue';
+import {
+  parseRecord,
+  serializeRecord,
+  type RecordDefinition,
+} from './recordFormat';
+import { createStore, type ReadonlyStore } from './store';
+
+export type StorageStatus = 'OK' | 'READ_FAILED' | 'WRITE_FAILED';
+
+export interface PersistentStore<T> extends ReadonlyStore<T> {
+  status: ReadonlyStore<StorageStatus>;
+  /** Applies `changes` in memory at once, and saves them in call order. */
+  update(changes: Partial<T>): void;
+  /** Runs whichever read or write is outstanding. Never rejects: see `status`. */
+  flush(): Promise<void>;
+  /** Restores the default value and removes the record from the device. */
+  clear(): Promise<void>;
+}
+
+/** The store holds the default value until the first `flush` has read the record. */
+export function createPersistentStore<T extends object>(
+  storage: KeyValueStorage,
+  definition: RecordDefinition<T>,
+): PersistentStore<T> {
+  const { key, defaultValue, hasBackup } = definition;
+  const storageKeys = hasBackup ? [key, `${key}.backup`] : [key];
+  const value = createStore(defaultValue, isEqual);
+  const status = createStore<StorageStatus>('OK');
+  const enqueueTask = createTaskQueue();
+
+  // Nothing is written before a successful read. Until then, changes collect here.
+  let changesBeforeRead: Partial<T> | null = {};
+  let pendingOperation: 'WRITE' | 'REMOVE' | null = null;
+
+  async function readRecord(): Promise<T> {
+    for (const storageKey of storageKeys) {
+      const text = await storage.getItem(storageKey);
+      const record = text === null ? null : parseRecord(definition, text);
+      if (record) {
+        return record;
+      }
+    }
+    return defaultValue;
+  }
+
+  async function loadRecord() {
+    const record = await readRecord();
+    const changes = changesBeforeRead;
+    // Null when `clear` ran during the read.
+    if (changes) {
+      changesBeforeRead = null;
+      pendingOperation = isEmpty(changes) ? null : 'WRITE';
+      value.set({ ...record, ...changes });
+    }
+  }
+
+  async function saveRecord() {
+    const operation = pendingOperation;
+    const text = serializeRecord(value.get());
+    pendingOperation = null;
+    try {
+      for (const storageKey of storageKeys) {
+        await (operation === 'REMOVE'
+          ? storage.removeItem(storageKey)
+          : storage.setItem(storageKey, text));
+      }
+    } catch (error) {
+      pendingOperation ??= operation;
+      throw error;
+    }
+  }
+
+  const flush = () =>
+    enqueueTask(async () => {
+      try {
+        if (changesBeforeRead) {
+          await loadRecord();
+        }
+        if (pendingOperation) {
+          await saveRecord();
+        }
+        status.set('OK');
+      } catch {
+        status.set(changesBeforeRead ? 'READ_FAILED' : 'WRITE_FAILED');
+      }
+    });
+
+  return {
+    get: value.get,
+    subscribe: value.subscribe,
+    status,
+    flush,
+    update(changes) {
+      const nextValue = { ...value.get(), ...changes };
+      if (isEqual(nextValue, value.get())) {
+        return;
+      }
+      changesBeforeRead &&= { ...changesBeforeRead, ...changes };
+      pendingOperation = 'WRITE';
+      value.set(nextValue);
+      void flush();
+    },
+    clear() {
+      changesBeforeRead = null;
+      pendingOperation = 'REMOVE';
+      value.set(defaultValue);
+      return flush();
+    },
+  };
+}
