@@ -50,6 +50,17 @@ export function getTransitTime(day: SolarDay): number {
   return day.meanNoon - interpolatePosition(day, day.meanNoon).equationOfTimeMs;
 }
 
+/** The sun's altitude at the midnight before its rising, or after its setting. */
+export function getMidnightAltitude(
+  day: SolarDay,
+  latitude: number,
+  direction: Direction,
+): number {
+  const { declination } =
+    direction === 'RISING' ? day.startPosition : day.endPosition;
+  return Math.abs(latitude + declination) - 90;
+}
+
 /** Formula 15.1. An `altitude` that the sun does not reach gives 0° or 180°. */
 function getHourAngle(
   latitude: number,

@@ -1,21 +1,38 @@
-import { mapValues, range } from 'lodash-es';
+import { memoize, range } from 'lodash-es';
 import { convertEpochDayToHijri, RAMADAN } from '../hijri/hijriCalendar';
 import type { Settings } from '../settings/settings';
 import { fromEpochDay, toEpochDay } from '../time/calendarDates';
-import { MINUTE_MS } from '../time/durations';
 import { computeDaylight } from './daylight';
-import { METHODS } from './methods';
-import { computeMethodTimes } from './methodTimes';
-import { orderTimes } from './orderTimes';
-import { PRAYER_NAMES, type PrayerDay } from './prayerDay';
+import { computePrayerCycle, type PrayerCycle } from './prayerCycle';
+import { PRAYER_NAMES, type PrayerDay, type PrayerName } from './prayerDay';
 import { toSolarEpochDay } from './solarDate';
 
-const ROUNDING_FUNCTIONS = {
-  NEAREST: Math.round,
-  UP: Math.ceil,
-  DOWN: Math.floor,
-};
+/** A day takes its morning from the cycle that ends on it, and the rest from the one that starts. */
+function joinCycles(endingCycle: PrayerCycle, startingCycle: PrayerCycle) {
+  const selectCycle = (prayer: PrayerName) =>
+    prayer === 'Fajr' || prayer === 'Sunrise' ? endingCycle : startingCycle;
+  const formatTime = (prayer: PrayerName) =>
+    new Date(selectCycle(prayer).times[prayer]).toISOString();
+  return {
+    times: {
+      Fajr: formatTime('Fajr'),
+      Sunrise: formatTime('Sunrise'),
+      Dhuhr: formatTime('Dhuhr'),
+      Asr: formatTime('Asr'),
+      Maghrib: formatTime('Maghrib'),
+      Isha: formatTime('Isha'),
+    },
+    estimatedPrayers: PRAYER_NAMES.filter(
+      prayer => selectCycle(prayer).isEstimated[prayer],
+    ),
+  };
+}
 
+/**
+ * Returns `dayCount` days from `startDate`, a date in `settings.timezone`, or none without
+ * a location. It omits dates outside the hijri table, and a date that the zone skipped by
+ * crossing the date line. A date's result depends on `settings` alone.
+ */
 export function computePrayerDays(
   settings: Settings,
   startDate: string,
@@ -25,48 +42,37 @@ export function computePrayerDays(
   if (latitude === null || longitude === null) {
     return [];
   }
-  const located = { ...settings, latitude, longitude };
-  const method = METHODS[settings.method];
-  const start = toEpochDay(startDate);
-  return range(start, start + dayCount, 1).flatMap(epochDay => {
-    const hijriDate = convertEpochDayToHijri(epochDay, settings);
-    const solarDay = toSolarEpochDay(epochDay, longitude, timezone);
-    if (
-      !hijriDate ||
-      solarDay === toSolarEpochDay(epochDay - 1, longitude, timezone)
-    ) {
+  const locatedSettings = { ...settings, latitude, longitude };
+
+  // Adjacent days share a night, so each step is computed once and looked up again.
+  const getHijriDate = memoize((epochDay: number) =>
+    convertEpochDayToHijri(epochDay, settings),
+  );
+  const getSolarEpochDay = memoize((epochDay: number) =>
+    toSolarEpochDay(epochDay, longitude, timezone),
+  );
+  const getDaylight = memoize((solarEpochDay: number) =>
+    computeDaylight(locatedSettings, solarEpochDay),
+  );
+  const getCycle = memoize((epochDay: number) =>
+    computePrayerCycle(locatedSettings, {
+      dayBefore: getDaylight(getSolarEpochDay(epochDay)),
+      dayAfter: getDaylight(getSolarEpochDay(epochDay) + 1),
+      followsRamadanDay: getHijriDate(epochDay)?.hijriMonth === RAMADAN,
+    }),
+  );
+
+  const startEpochDay = toEpochDay(startDate);
+  return range(startEpochDay, startEpochDay + dayCount, 1).flatMap(epochDay => {
+    const hijriDate = getHijriDate(epochDay);
+    const isSkipped =
+      getSolarEpochDay(epochDay) === getSolarEpochDay(epochDay - 1);
+    if (!hijriDate || isSkipped) {
       return [];
     }
-    const compute = (day: number) =>
-      computeMethodTimes(
-        located,
-        computeDaylight(located, day - 1),
-        computeDaylight(located, day),
-        computeDaylight(located, day + 1),
-        hijriDate.hijriMonth === RAMADAN,
-      );
-    const round = (day: number) =>
-      mapValues(compute(day), ({ time }, key) => {
-        const prayer = key as keyof typeof settings.adjustments;
-        return (
-          (ROUNDING_FUNCTIONS[method.rounding?.[prayer] ?? 'NEAREST'](
-            time / MINUTE_MS,
-          ) +
-            (method.offsetMinutes?.[prayer] ?? 0) +
-            settings.adjustments[prayer]) *
-          MINUTE_MS
-        );
-      });
-    const unrounded = compute(solarDay);
     return {
       date: fromEpochDay(epochDay),
-      times: mapValues(
-        orderTimes(round(solarDay - 1), round(solarDay), round(solarDay + 1)),
-        time => new Date(time).toISOString(),
-      ),
-      estimatedPrayers: PRAYER_NAMES.filter(
-        prayer => unrounded[prayer].isEstimated,
-      ),
+      ...joinCycles(getCycle(epochDay - 1), getCycle(epochDay)),
       ...hijriDate,
     };
   });

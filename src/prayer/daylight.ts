@@ -1,12 +1,15 @@
-// The part of a day's calculation that needs neither adjacent day.
+// Sunrise to sunset: the part of the calculation that needs no adjacent day.
 import {
   createSolarDay,
   findAltitudeTime,
+  findShadowTime,
+  getMidnightAltitude,
+  getTransitTime,
   HORIZON_DEGREES,
   type SolarDay,
 } from '../astronomy/solarDay';
 import { getSunPosition } from '../astronomy/sunPosition';
-import type { Settings } from '../settings/settings';
+import type { AsrSchool, Settings } from '../settings/settings';
 import { DAY_MS, HOUR_MS } from '../time/durations';
 import { METHODS, type FixedSunPosition } from './methods';
 import {
@@ -14,30 +17,35 @@ import {
   type ReferenceLatitudes,
 } from './polarEstimate';
 
+const SHADOW_RATIOS: Record<AsrSchool, number> = { STANDARD: 1, HANAFI: 2 };
+
 export type LocatedSettings = Settings & {
   latitude: number;
   longitude: number;
 };
 
+/** The instants are unrounded and have no offsets. */
 export interface Daylight {
-  /** The date in mean solar time. */
-  epochDay: number;
-  trueSun: SolarDay;
+  solarEpochDay: number;
   /** The sun as the method models it. */
   sun: SolarDay;
   fajrAndAsrSun: SolarDay;
   latitudes: ReferenceLatitudes;
   sunrise: number;
+  transit: number;
+  asr: number;
   sunset: number;
+  /** Sunset at the location, whatever the method models. Null under the midnight sun. */
+  trueSunset: number | null;
 }
 
 function fixSunPosition(
   day: SolarDay,
-  epochDay: number,
+  solarEpochDay: number,
   hours: FixedSunPosition,
 ): SolarDay {
   const getPositionAt = (hour: number) =>
-    getSunPosition(epochDay * DAY_MS + hour * HOUR_MS);
+    getSunPosition(solarEpochDay * DAY_MS + hour * HOUR_MS);
   const position = {
     declination: getPositionAt(hours.declinationHour).declination,
     equationOfTimeMs: getPositionAt(hours.equationOfTimeHour).equationOfTimeMs,
@@ -49,25 +57,37 @@ function fixSunPosition(
   };
 }
 
+function findTrueSunset(trueSun: SolarDay, latitude: number): number | null {
+  return getMidnightAltitude(trueSun, latitude, 'SETTING') < HORIZON_DEGREES
+    ? findAltitudeTime(trueSun, latitude, HORIZON_DEGREES, 'SETTING')
+    : null;
+}
+
 export function computeDaylight(
   settings: LocatedSettings,
-  epochDay: number,
+  solarEpochDay: number,
 ): Daylight {
   const { fixedSunPosition, horizonAngle } = METHODS[settings.method];
   const horizon = horizonAngle ? -horizonAngle : HORIZON_DEGREES;
-  const trueSun = createSolarDay(epochDay, settings.longitude);
+  const trueSun = createSolarDay(solarEpochDay, settings.longitude);
   const fajrAndAsrSun = fixedSunPosition
-    ? fixSunPosition(trueSun, epochDay, fixedSunPosition)
+    ? fixSunPosition(trueSun, solarEpochDay, fixedSunPosition)
     : trueSun;
   const sun = fixedSunPosition?.scope === 'ALL_TIMES' ? fajrAndAsrSun : trueSun;
   const latitudes = getReferenceLatitudes(sun, settings.latitude, horizon);
   return {
-    epochDay,
-    trueSun,
+    solarEpochDay,
     sun,
     fajrAndAsrSun,
     latitudes,
     sunrise: findAltitudeTime(sun, latitudes.morning, horizon, 'RISING'),
+    transit: getTransitTime(sun),
+    asr: findShadowTime(
+      fajrAndAsrSun,
+      latitudes.noon,
+      SHADOW_RATIOS[settings.asrSchool],
+    ),
     sunset: findAltitudeTime(sun, latitudes.evening, horizon, 'SETTING'),
+    trueSunset: findTrueSunset(trueSun, settings.latitude),
   };
 }

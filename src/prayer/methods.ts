@@ -3,7 +3,7 @@ import type { PrayerName } from './prayerDay';
 
 export type Rounding = 'NEAREST' | 'UP' | 'DOWN';
 
-/** Isha at a fixed interval after Maghrib. */
+/** Isha at a fixed interval after sunset. */
 export interface IshaInterval {
   minutes: number;
   /** Applies on dates whose daytime is in Ramadan. */
@@ -67,9 +67,14 @@ export const METHODS: Record<MethodId, Method> = {
     fajrAngle: 18.2,
     isha: { angle: 18.2 },
     offsetMinutes: { Sunrise: -3, Dhuhr: 3, Asr: 1, Maghrib: 3 },
+    rounding: { Sunrise: 'DOWN', Maghrib: 'UP' },
   },
-  QATAR: { fajrAngle: 18, isha: { minutes: 90, ramadanMinutes: 90 } },
-  KUWAIT: { fajrAngle: 18, isha: { angle: 17.5 } },
+  QATAR: {
+    fajrAngle: 18,
+    isha: { minutes: 90, ramadanMinutes: 90 },
+    offsetMinutes: { Maghrib: 1, Isha: 1 },
+  },
+  KUWAIT: { fajrAngle: 18, isha: { angle: 17.5 }, rounding: { Maghrib: 'UP' } },
   TEHRAN: { fajrAngle: 17.7, isha: { angle: 14 }, maghribAngle: 4.5 },
   JAFARI: {
     fajrAngle: 16,
@@ -77,7 +82,7 @@ export const METHODS: Record<MethodId, Method> = {
     maghribAngle: 4,
     rounding: { Maghrib: 'UP' },
   },
-  // Its seasonal limits on Fajr and Isha are in twilightLimits.ts.
+  // Its seasonal limits on Fajr and Isha are in seasonalTwilight.ts.
   MOONSIGHTING: {
     fajrAngle: 18,
     isha: { angle: 18 },

@@ -1,10 +1,7 @@
-// Limits on the interval from Fajr to sunrise, and from sunset to Isha.
-import type { HighLatitudeRule } from '../settings/settings';
+// The Moonsighting Committee's length of twilight, by season and latitude.
 import { DAY_MS, MINUTE_MS } from '../time/durations';
 
-/** From this latitude, the Moonsighting Committee replaces its angles by a seventh of the night. */
-export const MOONSIGHTING_HIGH_LATITUDE_DEGREES = 55;
-
+const GAIN_LATITUDE_DEGREES = 55;
 const EQUATOR_TWILIGHT_MINUTES = 75;
 const HALF_YEAR_DAYS = 183;
 
@@ -13,21 +10,6 @@ const SEASONAL_GAIN_MINUTES = {
   Fajr: [28.65, 19.44, 32.74, 48.1],
   Isha: [25.6, 2.05, -9.21, 6.14],
 } as const;
-
-/** Returns the largest share of the night that a twilight of `angle` degrees may take. */
-export function getNightFraction(
-  rule: HighLatitudeRule,
-  angle: number,
-): number {
-  switch (rule) {
-    case 'TWILIGHT_ANGLE':
-      return angle / 60;
-    case 'SEVENTH_OF_NIGHT':
-      return 1 / 7;
-    case 'MIDDLE_OF_NIGHT':
-      return 1 / 2;
-  }
-}
 
 /** Counts from 21 December, or from 21 June in the southern hemisphere. */
 function getDaysSinceWinterSolstice(
@@ -58,7 +40,7 @@ function getSeasonalGainMinutes(
   return atDay137 + ((atDay183 - atDay137) * (day - 137)) / (183 - 137);
 }
 
-/** Returns the Moonsighting Committee's length of twilight for the season and latitude. */
+/** Returns the interval from Fajr to sunrise, or from sunset to Isha. */
 export function getSeasonalTwilightMs(
   prayer: 'Fajr' | 'Isha',
   epochDay: number,
@@ -68,6 +50,6 @@ export function getSeasonalTwilightMs(
     prayer,
     getDaysSinceWinterSolstice(epochDay, latitude),
   );
-  const latitudeRatio = Math.abs(latitude) / MOONSIGHTING_HIGH_LATITUDE_DEGREES;
+  const latitudeRatio = Math.abs(latitude) / GAIN_LATITUDE_DEGREES;
   return (EQUATOR_TWILIGHT_MINUTES + gainMinutes * latitudeRatio) * MINUTE_MS;
 }
