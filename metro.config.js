@@ -1,11 +1,26 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { mkdirSync, writeFileSync } = require('node:fs');
+const path = require('node:path');
+const { getDefaultConfig } = require('@react-native/metro-config');
+const { version } = require('./package.json');
 
 /**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
+ * Writes the module from which index.js reads the build's settings. Metro caches each
+ * transform by file content, so values that Babel inlined would go stale.
  */
-const config = {};
+function writeBuildSettings() {
+  const outputDirectory = path.join(__dirname, 'build');
+  const settings = {
+    version,
+    builtAt: Date.now(),
+    mosqueApiUrl: process.env.MOSQUE_API_URL || null,
+  };
+  mkdirSync(outputDirectory, { recursive: true });
+  writeFileSync(
+    path.join(outputDirectory, 'buildSettings.json'),
+    JSON.stringify(settings),
+  );
+}
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+writeBuildSettings();
+
+module.exports = getDefaultConfig(__dirname);
