@@ -61,18 +61,6 @@ export function getMidnightAltitude(
   return Math.abs(latitude + declination) - 90;
 }
 
-/** Formula 15.1. An `altitude` that the sun does not reach gives 0° or 180°. */
-function getHourAngle(
-  latitude: number,
-  declination: number,
-  altitude: number,
-): number {
-  const cosine =
-    (sin(altitude) - sin(latitude) * sin(declination)) /
-    (cos(latitude) * cos(declination));
-  return acos(Math.min(1, Math.max(-1, cosine)));
-}
-
 /**
  * Returns the instant at which the sun passes `altitude`, iterated to the sun's position
  * at that instant (chapter 15). If the sun does not reach `altitude`, returns the instant
@@ -84,13 +72,21 @@ export function findAltitudeTime(
   altitude: number,
   direction: Direction,
 ): number {
-  const sign = direction === 'RISING' ? -1 : 1;
-  let time = day.meanNoon + (sign * DAY_MS) / 4;
+  const signedMsPerDegree =
+    direction === 'RISING' ? -MS_PER_DEGREE : MS_PER_DEGREE;
+  const sinAltitude = sin(altitude);
+  const sinLatitude = sin(latitude);
+  const cosLatitude = cos(latitude);
+  let time = day.meanNoon + 90 * signedMsPerDegree;
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     const { declination, equationOfTimeMs } = interpolatePosition(day, time);
-    const hourAngle = sign * getHourAngle(latitude, declination, altitude);
+    // Formula 15.1.
+    const cosHourAngle =
+      (sinAltitude - sinLatitude * sin(declination)) /
+      (cosLatitude * cos(declination));
+    const hourAngle = acos(Math.min(1, Math.max(-1, cosHourAngle)));
     const previousTime = time;
-    time = day.meanNoon - equationOfTimeMs + hourAngle * MS_PER_DEGREE;
+    time = day.meanNoon - equationOfTimeMs + hourAngle * signedMsPerDegree;
     if (Math.abs(time - previousTime) < CONVERGENCE_TOLERANCE_MS) {
       break;
     }
@@ -98,13 +94,11 @@ export function findAltitudeTime(
   return time;
 }
 
-/** Returns the instant at which a shadow exceeds its noon length by `shadowRatio` object heights. */
-export function findShadowTime(
-  day: SolarDay,
+/** Returns the sun's altitude when a shadow exceeds its noon length by `shadowRatio` object heights. */
+export function getShadowAltitude(
   latitude: number,
+  noonDeclination: number,
   shadowRatio: number,
 ): number {
-  const noonShadowRatio = tan(Math.abs(latitude - getNoonDeclination(day)));
-  const altitude = atan2(1, shadowRatio + noonShadowRatio);
-  return findAltitudeTime(day, latitude, altitude, 'SETTING');
+  return atan2(1, shadowRatio + tan(Math.abs(latitude - noonDeclination)));
 }

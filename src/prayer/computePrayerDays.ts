@@ -1,29 +1,55 @@
-import { memoize, range } from 'lodash-es';
 import { convertEpochDayToHijri, RAMADAN } from '../hijri/hijriCalendar';
 import type { Settings } from '../settings/settings';
 import { fromEpochDay, toEpochDay } from '../time/calendarDates';
+import { MINUTE_MS, padTwoDigits } from '../time/durations';
 import { computeDaylight } from './daylight';
 import { computePrayerCycle, type PrayerCycle } from './prayerCycle';
-import { PRAYER_NAMES, type PrayerDay, type PrayerName } from './prayerDay';
-import { toSolarEpochDay } from './solarDate';
+import { PRAYER_NAMES, type PrayerDay } from './prayerDay';
+import { createSolarDateConverter } from './solarDate';
+
+/** lodash's `memoize` is several times slower than a Map on numeric keys. */
+function memoizeByDay<Result>(compute: (epochDay: number) => Result) {
+  const results = new Map<number, Result>();
+  return (epochDay: number): Result => {
+    let result = results.get(epochDay);
+    if (result === undefined) {
+      result = compute(epochDay);
+      results.set(epochDay, result);
+    }
+    return result;
+  };
+}
+
+/** Equals `toISOString` for an `instant` on a whole minute, but reuses the formatted date. */
+function formatInstant(
+  instant: number,
+  formatDate: typeof fromEpochDay,
+): string {
+  const epochMinute = instant / MINUTE_MS;
+  const epochHour = Math.floor(epochMinute / 60);
+  const date = formatDate(Math.floor(epochHour / 24));
+  return `${date}T${padTwoDigits(epochHour % 24)}:${padTwoDigits(epochMinute % 60)}:00.000Z`;
+}
 
 /** A day takes its morning from the cycle that ends on it, and the rest from the one that starts. */
-function joinCycles(endingCycle: PrayerCycle, startingCycle: PrayerCycle) {
-  const selectCycle = (prayer: PrayerName) =>
-    prayer === 'Fajr' || prayer === 'Sunrise' ? endingCycle : startingCycle;
-  const formatTime = (prayer: PrayerName) =>
-    new Date(selectCycle(prayer).times[prayer]).toISOString();
+function joinCycles(
+  ending: PrayerCycle,
+  starting: PrayerCycle,
+  formatDate: typeof fromEpochDay,
+) {
   return {
     times: {
-      Fajr: formatTime('Fajr'),
-      Sunrise: formatTime('Sunrise'),
-      Dhuhr: formatTime('Dhuhr'),
-      Asr: formatTime('Asr'),
-      Maghrib: formatTime('Maghrib'),
-      Isha: formatTime('Isha'),
+      Fajr: formatInstant(ending.times.Fajr, formatDate),
+      Sunrise: formatInstant(ending.times.Sunrise, formatDate),
+      Dhuhr: formatInstant(starting.times.Dhuhr, formatDate),
+      Asr: formatInstant(starting.times.Asr, formatDate),
+      Maghrib: formatInstant(starting.times.Maghrib, formatDate),
+      Isha: formatInstant(starting.times.Isha, formatDate),
     },
-    estimatedPrayers: PRAYER_NAMES.filter(
-      prayer => selectCycle(prayer).isEstimated[prayer],
+    estimatedPrayers: PRAYER_NAMES.filter(prayer =>
+      prayer === 'Fajr' || prayer === 'Sunrise'
+        ? ending.isEstimated[prayer]
+        : starting.isEstimated[prayer],
     ),
   };
 }
@@ -45,16 +71,17 @@ export function computePrayerDays(
   const locatedSettings = { ...settings, latitude, longitude };
 
   // Adjacent days share a night, so each step is computed once and looked up again.
-  const getHijriDate = memoize((epochDay: number) =>
+  const formatDate = memoizeByDay(fromEpochDay);
+  const getHijriDate = memoizeByDay(epochDay =>
     convertEpochDayToHijri(epochDay, settings),
   );
-  const getSolarEpochDay = memoize((epochDay: number) =>
-    toSolarEpochDay(epochDay, longitude, timezone),
+  const getSolarEpochDay = memoizeByDay(
+    createSolarDateConverter(longitude, timezone),
   );
-  const getDaylight = memoize((solarEpochDay: number) =>
+  const getDaylight = memoizeByDay(solarEpochDay =>
     computeDaylight(locatedSettings, solarEpochDay),
   );
-  const getCycle = memoize((epochDay: number) =>
+  const getCycle = memoizeByDay(epochDay =>
     computePrayerCycle(locatedSettings, {
       dayBefore: getDaylight(getSolarEpochDay(epochDay)),
       dayAfter: getDaylight(getSolarEpochDay(epochDay) + 1),
@@ -62,18 +89,20 @@ export function computePrayerDays(
     }),
   );
 
+  const days: PrayerDay[] = [];
   const startEpochDay = toEpochDay(startDate);
-  return range(startEpochDay, startEpochDay + dayCount, 1).flatMap(epochDay => {
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
+    const epochDay = startEpochDay + dayIndex;
     const hijriDate = getHijriDate(epochDay);
     const isSkipped =
       getSolarEpochDay(epochDay) === getSolarEpochDay(epochDay - 1);
-    if (!hijriDate || isSkipped) {
-      return [];
+    if (hijriDate && !isSkipped) {
+      days.push({
+        date: formatDate(epochDay),
+        ...joinCycles(getCycle(epochDay - 1), getCycle(epochDay), formatDate),
+        ...hijriDate,
+      });
     }
-    return {
-      date: fromEpochDay(epochDay),
-      ...joinCycles(getCycle(epochDay - 1), getCycle(epochDay)),
-      ...hijriDate,
-    };
-  });
+  }
+  return days;
 }

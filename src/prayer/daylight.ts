@@ -2,13 +2,14 @@
 import {
   createSolarDay,
   findAltitudeTime,
-  findShadowTime,
   getMidnightAltitude,
+  getNoonDeclination,
+  getShadowAltitude,
   getTransitTime,
   HORIZON_DEGREES,
   type SolarDay,
 } from '../astronomy/solarDay';
-import { getSunPosition } from '../astronomy/sunPosition';
+import { getSunPosition, type SunPosition } from '../astronomy/sunPosition';
 import type { AsrSchool, Settings } from '../settings/settings';
 import { DAY_MS, HOUR_MS } from '../time/durations';
 import { METHODS, type FixedSunPosition } from './methods';
@@ -39,22 +40,51 @@ export interface Daylight {
   trueSunset: number | null;
 }
 
+function getSunPositionAtHour(
+  solarEpochDay: number,
+  utcHour: number,
+): SunPosition {
+  return getSunPosition(solarEpochDay * DAY_MS + utcHour * HOUR_MS);
+}
+
 function fixSunPosition(
   day: SolarDay,
   solarEpochDay: number,
   hours: FixedSunPosition,
 ): SolarDay {
-  const getPositionAt = (hour: number) =>
-    getSunPosition(solarEpochDay * DAY_MS + hour * HOUR_MS);
-  const position = {
-    declination: getPositionAt(hours.declinationHour).declination,
-    equationOfTimeMs: getPositionAt(hours.equationOfTimeHour).equationOfTimeMs,
-  };
+  const { declination } = getSunPositionAtHour(
+    solarEpochDay,
+    hours.declinationHour,
+  );
+  const { equationOfTimeMs } = getSunPositionAtHour(
+    solarEpochDay,
+    hours.equationOfTimeHour,
+  );
+  const position = { declination, equationOfTimeMs };
   return {
     meanNoon: day.meanNoon,
     startPosition: position,
     endPosition: position,
   };
+}
+
+function findAsr(
+  settings: LocatedSettings,
+  solarEpochDay: number,
+  sun: SolarDay,
+  latitude: number,
+): number {
+  const { noonShadowHour } = METHODS[settings.method];
+  const noonDeclination =
+    noonShadowHour === undefined
+      ? getNoonDeclination(sun)
+      : getSunPositionAtHour(solarEpochDay, noonShadowHour).declination;
+  const altitude = getShadowAltitude(
+    latitude,
+    noonDeclination,
+    SHADOW_RATIOS[settings.asrSchool],
+  );
+  return findAltitudeTime(sun, latitude, altitude, 'SETTING');
 }
 
 function findTrueSunset(trueSun: SolarDay, latitude: number): number | null {
@@ -82,11 +112,7 @@ export function computeDaylight(
     latitudes,
     sunrise: findAltitudeTime(sun, latitudes.morning, horizon, 'RISING'),
     transit: getTransitTime(sun),
-    asr: findShadowTime(
-      fajrAndAsrSun,
-      latitudes.noon,
-      SHADOW_RATIOS[settings.asrSchool],
-    ),
+    asr: findAsr(settings, solarEpochDay, fajrAndAsrSun, latitudes.noon),
     sunset: findAltitudeTime(sun, latitudes.evening, horizon, 'SETTING'),
     trueSunset: findTrueSunset(trueSun, settings.latitude),
   };

@@ -29,6 +29,8 @@ export interface Method {
   /** A time that is not listed rounds to the nearest minute. */
   rounding?: Partial<Record<PrayerName, Rounding>>;
   fixedSunPosition?: FixedSunPosition;
+  /** The hour UT whose declination gives Asr's noon shadow, where it is not local noon. */
+  noonShadowHour?: number;
 }
 
 /** No prayer starts early, and Fajr's time does not end late. */
@@ -101,7 +103,7 @@ export const METHODS: Record<MethodId, Method> = {
   MOROCCO: {
     fajrAngle: 19,
     isha: { angle: 17 },
-    offsetMinutes: { Dhuhr: 5, Maghrib: 5 },
+    offsetMinutes: { Sunrise: -4, Dhuhr: 5, Maghrib: 5 },
     rounding: { Fajr: 'DOWN' },
   },
   SINGAPORE: {
@@ -120,6 +122,7 @@ export const METHODS: Record<MethodId, Method> = {
     fajrAngle: 20,
     isha: { angle: 18 },
     horizonAngle: 1,
+    noonShadowHour: 0,
     offsetMinutes: {
       Fajr: 2,
       Sunrise: -2,
