@@ -2,7 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AppServices } from '../services/appServices';
 import { audioFiles } from './audio/audioFiles';
 import { createAudioPlayer } from './audio/createAudioPlayer';
-import { CHIME_ASSETS, type AudioAssets } from './audio/playerTracks';
+import type { AudioAssets } from './audio/playerTracks';
 import { createBuildInfo, type BuildSettings } from './buildInfo';
 import { createConnectivity } from './connectivity';
 import { deviceLocation } from './deviceLocation';
@@ -11,6 +11,13 @@ import { createDisplay } from './display';
 import { createLifecycle } from './lifecycle';
 import { notificationPermission, notifier } from './notifications';
 import { createSystemClock } from './systemClock';
+
+const CHIME_ASSETS: AudioAssets = {
+  'chime-prayer': require('../../assets/audio/chimes/chime-prayer.wav'),
+  'chime-suhoor': require('../../assets/audio/chimes/chime-suhoor.wav'),
+  'chime-iftar': require('../../assets/audio/chimes/chime-iftar.wav'),
+  'chime-iqamah': require('../../assets/audio/chimes/chime-iqamah.wav'),
+};
 
 /** Call once: the services keep their native subscriptions for the life of the process. */
 export function createNativeServices(

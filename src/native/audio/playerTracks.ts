@@ -5,13 +5,6 @@ import { getImportedFilePath } from './audioFiles';
 /** Metro asset ids by recording id. */
 export type AudioAssets = Record<string, number>;
 
-export const CHIME_ASSETS: AudioAssets = {
-  'chime-prayer': require('../../../assets/audio/chimes/chime-prayer.wav'),
-  'chime-suhoor': require('../../../assets/audio/chimes/chime-suhoor.wav'),
-  'chime-iftar': require('../../../assets/audio/chimes/chime-iftar.wav'),
-  'chime-iqamah': require('../../../assets/audio/chimes/chime-iqamah.wav'),
-};
-
 const HLS_URL_PATTERN = /\.m3u8($|[?#])/i;
 
 function getSourceFields(source: AudioSource, assets: AudioAssets) {

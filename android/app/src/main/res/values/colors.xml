@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_background">#070C24</color>
+</resources>
