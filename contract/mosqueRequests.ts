@@ -12,6 +12,13 @@ export const MAX_SEARCH_RESULT_COUNT = 25;
 export const IQAMAH_PAST_DAY_COUNT = 1;
 export const IQAMAH_FUTURE_DAY_COUNT = 366;
 
+export const mosqueIdSchema = z
+  .string()
+  .regex(
+    /^[a-z0-9][a-z0-9-]{0,79}$/,
+    'Invalid input: expected up to 80 lower-case letters, digits and hyphens',
+  );
+
 // z.coerce.number() would read an empty parameter as 0.
 const decimalSchema = z
   .string()

@@ -1,24 +1,10 @@
+import { computeDistanceKm } from '../../contract/distance';
 import type { MosqueDetails, MosqueSummary } from '../../contract/mosque';
 import {
   MAX_SEARCH_RESULT_COUNT,
-  type Coordinates,
   type MosqueSearch,
 } from '../../contract/mosqueRequests';
 import { createSearchKeys, createSearchTiers } from '../../contract/searchKeys';
-
-/** The radius that PostgreSQL's earthdistance uses. */
-const EARTH_RADIUS_KM = 6378.168;
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
-function computeDistanceKm(from: Coordinates, to: Coordinates): number {
-  const haversine =
-    Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
-    Math.cos(from.lat * RADIANS_PER_DEGREE) *
-      Math.cos(to.lat * RADIANS_PER_DEGREE) *
-      Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
-  const distance = 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
-  return Number(distance.toFixed(2));
-}
 
 /** Returns the index of the first tier of `query` that `mosque` matches, or -1. */
 function findTierIndex(mosque: MosqueDetails, query: string): number {
