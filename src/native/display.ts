@@ -2,7 +2,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import DeviceBrightness from 'react-native-device-brightness';
 import type { Display, KeyValueStorage } from '../services/appServices';
 import { createTaskQueue } from '../services/taskQueue';
@@ -76,6 +76,16 @@ function createSystemBrightness(storage: KeyValueStorage): BrightnessControl {
   };
 }
 
+function setKeepAwake(isEnabled: boolean): void {
+  // Under an iOS system alert the app is inactive but on screen. An alert that
+  // nobody dismisses must not let the device lock.
+  if (isEnabled || AppState.currentState === 'inactive') {
+    activateKeepAwake();
+  } else {
+    deactivateKeepAwake();
+  }
+}
+
 export function createDisplay(storage: KeyValueStorage): Display {
   const enqueue = createTaskQueue();
   const control =
@@ -83,8 +93,7 @@ export function createDisplay(storage: KeyValueStorage): Display {
       ? windowBrightness
       : createSystemBrightness(storage);
   return {
-    setKeepAwake: isEnabled =>
-      isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
+    setKeepAwake,
     dimBrightness: level => enqueue(() => control.dimBrightness(level)),
     maximizeBrightness: () => enqueue(control.maximizeBrightness),
     restoreBrightness: () => enqueue(control.restoreBrightness),
