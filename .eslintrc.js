@@ -39,10 +39,10 @@ const REACT_LIBRARIES = {
   group: ['react', 'react-native', 'react-i18next', 'recoil'],
   message: 'Domain modules and controllers run without React.',
 };
-const ICON_LIBRARY = {
-  group: ['lucide-react-native'],
+const ICON_INDEX = {
+  name: 'lucide-react-native',
   message:
-    'Import icons from src/components/icons: Metro would bundle the whole package index.',
+    'Import from lucide-react-native/icons/<name>: Metro would bundle every icon of the index.',
 };
 
 const LOCAL_DATE_METHODS =
@@ -51,7 +51,7 @@ const LOCAL_DATE_METHODS =
 const toDirectories = modules => modules.map(name => `./src/${name}`);
 const toGlobs = modules => modules.map(name => `src/${name}/**`);
 const restrictImports = (...patterns) => ({
-  'no-restricted-imports': ['error', { patterns }],
+  'no-restricted-imports': ['error', { patterns, paths: [ICON_INDEX] }],
 });
 
 module.exports = {
@@ -63,6 +63,7 @@ module.exports = {
     'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
   },
   rules: {
+    'react/react-in-jsx-scope': 'off',
     'no-void': ['error', { allowAsStatement: true }],
     'import/no-restricted-paths': [
       'error',
@@ -113,7 +114,7 @@ module.exports = {
     {
       files: ['src/**', 'App.tsx', 'contract/**'],
       rules: {
-        ...restrictImports(DEVICE_LIBRARIES, ZONE_LIBRARY, ICON_LIBRARY),
+        ...restrictImports(DEVICE_LIBRARIES, ZONE_LIBRARY),
         'no-restricted-syntax': [
           'error',
           {
@@ -138,9 +139,10 @@ module.exports = {
       rules: restrictImports(DEVICE_LIBRARIES, REACT_LIBRARIES),
     },
     { files: ['src/native/**'], rules: restrictImports(ZONE_LIBRARY) },
+    // It reads the device's own offset, to compare it with the bundled rules.
     {
-      files: ['src/components/icons.ts'],
-      rules: restrictImports(DEVICE_LIBRARIES),
+      files: ['src/native/devicePreferences.ts'],
+      rules: { 'no-restricted-syntax': 'off' },
     },
     { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {

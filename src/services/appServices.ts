@@ -69,6 +69,8 @@ export interface DevicePreferences {
   /** ISO 639-1 codes, most preferred first. */
   getLanguageCodes(): string[];
   uses24HourClock(): boolean;
+  /** The system's text size; 1 is the default. */
+  getFontScale(): number;
   /** Opens this app's page in the system's settings. */
   openSystemSettings(): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { isEqual as isDeepEqual } from 'lodash-es';
 import { createEmitter, type Unsubscribe } from '../services/emitter';
 
 /** An observable value. Controllers use stores because Recoil cannot run outside React. */
@@ -28,4 +29,14 @@ export function createStore<T>(
     },
     subscribe: changes.subscribe,
   };
+}
+
+/** Recomputes when a source changes, and keeps the previous value if the new one is deeply equal. */
+export function deriveStore<T>(
+  sources: ReadonlyStore<unknown>[],
+  computeValue: () => T,
+): ReadonlyStore<T> {
+  const store = createStore(computeValue(), isDeepEqual);
+  sources.forEach(source => source.subscribe(() => store.set(computeValue())));
+  return store;
 }

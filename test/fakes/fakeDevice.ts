@@ -68,6 +68,7 @@ export function createFakePreferences(clock: SystemClock) {
     utcOffsetMinutes: null as number | null,
     languageCodes: ['en'],
     uses24HourClock: true,
+    fontScale: 1,
     systemSettingsOpenCount: 0,
   };
   const preferences: DevicePreferences = {
@@ -77,6 +78,7 @@ export function createFakePreferences(clock: SystemClock) {
       getUtcOffsetMinutes(clock.getNow(), state.timezone),
     getLanguageCodes: () => state.languageCodes,
     uses24HourClock: () => state.uses24HourClock,
+    getFontScale: () => state.fontScale,
     async openSystemSettings() {
       state.systemSettingsOpenCount += 1;
     },
