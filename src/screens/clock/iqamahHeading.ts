@@ -1,0 +1,12 @@
+import type { TFunction } from 'i18next';
+import type { IqamahEntry } from '../../mosque/iqamah';
+
+/** "Dhuhr iqamah in", to stand before a duration. */
+export function getIqamahHeading(
+  t: TFunction,
+  { prayer, jumuah }: IqamahEntry,
+): string {
+  return t('clock.countdown.iqamah', {
+    prayer: t(jumuah ? 'common.jumuah' : `common.prayers.${prayer}`),
+  });
+}
