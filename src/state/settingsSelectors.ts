@@ -1,0 +1,18 @@
+import { toHijriDate, type HijriDate } from '../hijri/hijriCalendar';
+import { scheduleAtom, settingsAtom } from './atoms';
+import { createSelector, hijriDaySelector } from './selectors';
+
+export interface HijriToday extends HijriDate {
+  /** The date of this hijri day's daytime, which is tomorrow after Maghrib. */
+  date: string;
+}
+
+/** Without a location there is no Maghrib, so the date advances at midnight. Null outside the hijri table. */
+export const hijriTodaySelector = createSelector(
+  'hijriToday',
+  (get): HijriToday | null => {
+    const { date } = get(hijriDaySelector) ?? get(scheduleAtom);
+    const hijriDate = toHijriDate(date, get(settingsAtom));
+    return hijriDate && { ...hijriDate, date };
+  },
+);
