@@ -1,7 +1,6 @@
-import { isEqual } from 'lodash-es';
 import type { MosqueDetails } from '../../contract/mosque';
 import type { RuntimeCore } from '../runtime/runtimeCore';
-import { createStore, type ReadonlyStore } from '../storage/store';
+import { createStore, deriveStore, type ReadonlyStore } from '../storage/store';
 import { addDays } from '../time/calendarDates';
 import { listIqamahEntries, type IqamahEntry } from './iqamah';
 import {
@@ -41,19 +40,6 @@ interface SyncCycle {
 
 function createCycle(mosqueId: string, attemptedAt: number): SyncCycle {
   return { mosqueId, attemptedAt, failureCount: 0, pendingSync: null };
-}
-
-/** Recomputes when a source changes, and keeps the previous value if the new one is equal. */
-function deriveStore<T>(
-  sources: Pick<ReadonlyStore<unknown>, 'subscribe'>[],
-  computeValue: () => T,
-  core: RuntimeCore,
-): ReadonlyStore<T> {
-  const store = createStore(computeValue(), isEqual);
-  for (const source of sources) {
-    core.addCleanup(source.subscribe(() => store.set(computeValue())));
-  }
-  return store;
 }
 
 export async function startMosqueSync(core: RuntimeCore): Promise<MosqueSync> {
@@ -127,31 +113,21 @@ export async function startMosqueSync(core: RuntimeCore): Promise<MosqueSync> {
   const details = deriveStore(
     [link, cache],
     () => getCacheEntry()?.details ?? null,
-    core,
   );
   const status = deriveStore(
     [details, link, core.minute],
     () => details.get() && getSyncStatus(link.get(), core.minute.get()),
-    core,
   );
-  const isConnected = deriveStore(
-    [connectivity],
-    () => connectivity.isConnected(),
-    core,
-  );
-  const iqamahEntries = deriveStore(
-    [details, core.schedule],
-    () => {
-      const mosque = details.get();
-      const { date } = core.schedule.get();
-      return mosque
-        ? [-1, 0, 1].flatMap(dayOffset =>
-            listIqamahEntries(mosque, addDays(date, dayOffset)),
-          )
-        : [];
-    },
-    core,
-  );
+  const isConnected = createStore(connectivity.isConnected());
+  const iqamahEntries = deriveStore([details, core.schedule], () => {
+    const mosque = details.get();
+    const { date } = core.schedule.get();
+    return mosque
+      ? [-1, 0, 1].flatMap(dayOffset =>
+          listIqamahEntries(mosque, addDays(date, dayOffset)),
+        )
+      : [];
+  });
 
   // The link also changes through Reset all data, and when a failed read is retried.
   link.subscribe(() => {
@@ -162,6 +138,7 @@ export async function startMosqueSync(core: RuntimeCore): Promise<MosqueSync> {
   // A request that began while offline is about to fail, so a reconnection replaces it.
   isConnected.subscribe(() => isConnected.get() && restartCycle());
   core.now.subscribe(syncIfDue);
+  core.addCleanup(connectivity.subscribe(isConnected.set));
   core.addCleanup(() => {
     cycle = null;
   });
