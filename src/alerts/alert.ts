@@ -10,7 +10,7 @@ export interface DatedPrayer {
 interface AlertTiming extends DatedPrayer {
   /** The time of the prayer or iqamah that the alert is about. */
   targetTime: number;
-  /** When the alert fires: always a whole minute. */
+  /** When the alert fires. */
   dueAt: number;
 }
 

@@ -98,3 +98,9 @@ export function listAlerts(
     'dueAt',
   );
 }
+
+/** Returns the first `dueAt` or `targetTime` after `now`, or Infinity if there is none. */
+export function getNextAlertBoundary(alerts: Alert[], now: number): number {
+  const instants = alerts.flatMap(alert => [alert.dueAt, alert.targetTime]);
+  return Math.min(...instants.filter(instant => instant > now));
+}

@@ -4,7 +4,7 @@ import type { RuntimeCore } from '../runtime/runtimeCore';
 import { CHIME_VOICE_ID, DEFAULT_ADHAN_PREFS } from '../settings/adhanPrefs';
 import { DEFAULT_SETTINGS } from '../settings/defaultSettings';
 import type { RecordDefinition } from '../storage/recordFormat';
-import type { ReadonlyStore } from '../storage/store';
+import { deriveStore, type ReadonlyStore } from '../storage/store';
 import type { AudioController } from './audioController';
 import {
   getImportedClip,
@@ -94,10 +94,7 @@ export async function startVoiceLibrary(
 ): Promise<VoiceLibrary> {
   const { audioPlayer, audioFiles } = core.services;
   const record = await core.persistence.openStore(IMPORTED_VOICES_RECORD);
-  const importedVoices = {
-    get: () => record.get().voices,
-    subscribe: record.subscribe,
-  };
+  const importedVoices = deriveStore([record], () => record.get().voices);
 
   function listAllVoices(): Voice[] {
     return [

@@ -4,7 +4,7 @@ import { createI18n } from '../i18n/createI18n';
 import type { RuntimeCore } from '../runtime/runtimeCore';
 import { createTaskQueue } from '../services/taskQueue';
 import type { RecordDefinition } from '../storage/recordFormat';
-import { createStore, type ReadonlyStore } from '../storage/store';
+import { deriveStore, type ReadonlyStore } from '../storage/store';
 import {
   listEventNotifications,
   type EventNotification,
@@ -37,7 +37,6 @@ export async function startEventNotifications(
     core.persistence.openStore(SCHEDULED_RECORD),
     startPermissionController(core),
   ]);
-  const isPermissionDenied = createStore(false);
   const enqueueTask = createTaskQueue();
   let scheduledInputKey: string | null = null;
 
@@ -80,7 +79,6 @@ export async function startEventNotifications(
   }
 
   function handleInputChange() {
-    isPermissionDenied.set(permission.status.get() === 'DENIED');
     enqueueTask(async () => {
       const inputKey = getInputKey();
       if (inputKey !== scheduledInputKey) {
@@ -105,7 +103,10 @@ export async function startEventNotifications(
   handleInputChange();
 
   return {
-    isPermissionDenied,
+    isPermissionDenied: deriveStore(
+      [permission.status],
+      () => permission.status.get() === 'DENIED',
+    ),
     requestPermission: permission.requestPermission,
     cancelAll: () =>
       enqueueTask(async () => {

@@ -48,22 +48,16 @@ export async function startPermissionController(
   }
 
   function showFirstPrompt() {
-    if (
-      core.setup.get().isOnboarded &&
-      core.settings.get().eventNotifsOn &&
-      !record.get().hasPrompted
-    ) {
+    const { eventNotifsOn, latitude } = core.settings.get();
+    const needsPermission =
+      core.setup.get().isOnboarded && eventNotifsOn && latitude !== null;
+    if (needsPermission && !record.get().hasPrompted) {
       showPrompt().catch(reportFailure);
     }
   }
 
   core.setup.subscribe(showFirstPrompt);
-  core.settings.subscribe(() => {
-    // A reset clears the settings while `setup` still reads as onboarded.
-    if (core.settings.get().latitude !== null) {
-      showFirstPrompt();
-    }
-  });
+  core.settings.subscribe(showFirstPrompt);
   core.addCleanup(lifecycle.subscribe(refreshStatus));
   refreshStatus();
   showFirstPrompt();

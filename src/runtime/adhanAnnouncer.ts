@@ -14,7 +14,7 @@ import { createI18n } from '../i18n/createI18n';
 import { ADHAN_PRAYERS } from '../prayer/prayerDay';
 import { CHIME_VOICE_ID } from '../settings/adhanPrefs';
 import type { RecordDefinition } from '../storage/recordFormat';
-import { createStore, type ReadonlyStore } from '../storage/store';
+import { createStore, deriveStore, type ReadonlyStore } from '../storage/store';
 import { MINUTE_MS } from '../time/durations';
 import { createClockTimeout } from './clockTimeout';
 import type { RuntimeCore } from './runtimeCore';
@@ -140,12 +140,17 @@ export async function startAdhanAnnouncer(
     );
   }
 
+  // A prayer that is switched off has no next adhan to clear its failure.
+  core.adhanPrefs.subscribe(() => {
+    const { failure } = record.get();
+    if (failure && !core.adhanPrefs.get()[failure.prayer].enabled) {
+      record.update({ failure: null });
+    }
+  });
+
   return {
     activeAdhan,
-    playbackFailure: {
-      get: () => record.get().failure,
-      subscribe: record.subscribe,
-    },
+    playbackFailure: deriveStore([record], () => record.get().failure),
     playAdhan,
     showSilentAdhan,
     dismissAdhan,

@@ -9,12 +9,11 @@ import {
   rearmAlerts,
   type FiredAlert,
 } from '../alerts/alertLog';
-import { listAlerts } from '../alerts/listAlerts';
+import { getNextAlertBoundary, listAlerts } from '../alerts/listAlerts';
 import type { IqamahEntry } from '../mosque/iqamah';
 import type { PersistentStore } from '../storage/persistentStore';
 import type { RecordDefinition } from '../storage/recordFormat';
 import type { ReadonlyStore } from '../storage/store';
-import { floorToMinute, MINUTE_MS } from '../time/durations';
 import type { RuntimeCore } from './runtimeCore';
 
 interface AlertLog {
@@ -39,7 +38,7 @@ interface AlertSchedulerOptions {
   iqamahEntries: ReadonlyStore<IqamahEntry[]>;
   /** Called once for each alert, on the first tick at which it is due. */
   onAlert(alert: Alert): void;
-  /** Called after each check for due alerts, which is at least once a minute. */
+  /** Called after the due alerts, at each `dueAt` and `targetTime` and when the clock is set back. */
   onCheck(snapshot: AlertSnapshot): void;
   /** Called when the alerts have been listed anew. The next tick checks them. */
   onRelist(snapshot: AlertSnapshot): void;
@@ -87,8 +86,7 @@ export function startAlertScheduler(
     const needsCheck = now >= nextCheckAt || now < previousNow;
     previousNow = now;
     if (needsCheck) {
-      // Every alert is due on a whole minute.
-      nextCheckAt = floorToMinute(now) + MINUTE_MS;
+      nextCheckAt = getNextAlertBoundary(alerts, now);
       fireDueAlerts(now);
       onCheck(getSnapshot(now));
     }

@@ -1,4 +1,3 @@
-import { isEqual } from 'lodash-es';
 import { z } from 'zod';
 import { isSamePrayer, type Alert, type DatedPrayer } from '../alerts/alert';
 import {
@@ -10,20 +9,22 @@ import {
 } from '../alerts/mute';
 import { ADHAN_PRAYERS } from '../prayer/prayerDay';
 import type { RecordDefinition } from '../storage/recordFormat';
-import { createStore, type ReadonlyStore } from '../storage/store';
+import { deriveStore, type ReadonlyStore } from '../storage/store';
 import type { RuntimeCore } from './runtimeCore';
 
-/** It stores a prayer and no instant, so that the mute follows a change of that prayer's time. */
-export const MUTE_RECORD: RecordDefinition<{ lastPrayer: DatedPrayer | null }> =
-  {
-    key: 'mute',
-    schema: z.object({
-      lastPrayer: z
-        .object({ prayer: z.enum(ADHAN_PRAYERS), date: z.iso.date() })
-        .nullable(),
-    }),
-    defaultValue: { lastPrayer: null },
-  };
+const muteSchema = z.object({
+  /** A prayer and no instant, so that the mute follows a change of that prayer's time. */
+  lastPrayer: z
+    .object({ prayer: z.enum(ADHAN_PRAYERS), date: z.iso.date() })
+    .nullable(),
+  hasExpired: z.boolean(),
+});
+
+export const MUTE_RECORD: RecordDefinition<z.infer<typeof muteSchema>> = {
+  key: 'mute',
+  schema: muteSchema,
+  defaultValue: { lastPrayer: null, hasExpired: false },
+};
 
 export interface MuteController {
   mute: ReadonlyStore<Mute | null>;
@@ -38,50 +39,38 @@ export async function startMuteController(
   core: RuntimeCore,
 ): Promise<MuteController> {
   const record = await core.persistence.openStore(MUTE_RECORD);
-  const mute = createStore<Mute | null>(null, isEqual);
-  /** The iqamah chime of this prayer can follow its adhan, and stays silent as well. */
-  let expiredPrayer: DatedPrayer | null = null;
-
-  function refreshMute() {
+  const mute = deriveStore([record, core.schedule], () => {
     const { timeline } = core.schedule.get();
-    const { lastPrayer } = record.get();
-    mute.set(timeline && lastPrayer && resolveMute(timeline, lastPrayer));
-  }
-
-  function endMute() {
-    record.update({ lastPrayer: null });
-  }
-
-  record.subscribe(refreshMute);
-  core.schedule.subscribe(refreshMute);
-  refreshMute();
+    const { lastPrayer, hasExpired } = record.get();
+    const isActive = timeline && lastPrayer && !hasExpired;
+    return isActive ? resolveMute(timeline, lastPrayer) : null;
+  });
 
   return {
     mute,
-    endMute,
     startMute(scope) {
       const { timeline } = core.schedule.get();
       const lastPrayer =
         timeline && findLastMutedPrayer(timeline, core.now.get(), scope);
       if (lastPrayer) {
-        record.update({ lastPrayer });
+        record.update({ lastPrayer, hasExpired: false });
       }
     },
+    endMute: () => record.update(MUTE_RECORD.defaultValue),
     isMuted(alert) {
-      const followsMutedAdhan =
+      const { lastPrayer } = record.get();
+      // The last prayer's iqamah chime can follow its adhan, and would wake the same child.
+      const isLastIqamah =
         alert.kind === 'IQAMAH' &&
-        expiredPrayer !== null &&
-        isSamePrayer(alert, expiredPrayer);
-      return (
-        followsMutedAdhan || alert.dueAt <= (mute.get()?.endsAt ?? -Infinity)
-      );
+        lastPrayer !== null &&
+        isSamePrayer(alert, lastPrayer);
+      return isLastIqamah || alert.dueAt <= (mute.get()?.endsAt ?? -Infinity);
     },
     expireMute(now) {
       const { timeline } = core.schedule.get();
-      const { lastPrayer } = record.get();
-      if (timeline && lastPrayer && hasMuteEnded(timeline, now, lastPrayer)) {
-        expiredPrayer = lastPrayer;
-        endMute();
+      const { lastPrayer, hasExpired } = record.get();
+      if (timeline && lastPrayer && !hasExpired) {
+        record.update({ hasExpired: hasMuteEnded(timeline, now, lastPrayer) });
       }
     },
   };
