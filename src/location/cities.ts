@@ -74,3 +74,17 @@ export function findNearestCity(position: Coordinates): NearestCity {
   });
   return { city: getCity(nearest.index), distanceKm: nearest.distanceKm };
 }
+
+/** Returns the `limit` most populous cities in `timezone`. */
+export function listLargestCities(timezone: string, limit: number): City[] {
+  const largestCities: City[] = [];
+  cities.areaIndexes.forEach((areaIndex, index) => {
+    if (
+      largestCities.length < limit &&
+      cities.areas.timezones[areaIndex] === timezone
+    ) {
+      largestCities.push(getCity(index));
+    }
+  });
+  return largestCities;
+}

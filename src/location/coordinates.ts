@@ -1,3 +1,5 @@
+import { embedLeftToRight } from './textDirection';
+
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -23,12 +25,14 @@ export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
-/** "52.48°N 1.90°W". The leading left-to-right mark keeps this order in Arabic text. */
+/** "52.48°N 1.90°W". */
 export function formatCoordinates(
   { latitude, longitude }: Coordinates,
   fractionDigits: number,
 ): string {
   const formatDegrees = (degrees: number) =>
     `${Math.abs(degrees).toFixed(fractionDigits)}°`;
-  return `\u200E${formatDegrees(latitude)}${latitude < 0 ? 'S' : 'N'} ${formatDegrees(longitude)}${longitude < 0 ? 'W' : 'E'}`;
+  return embedLeftToRight(
+    `${formatDegrees(latitude)}${latitude < 0 ? 'S' : 'N'} ${formatDegrees(longitude)}${longitude < 0 ? 'W' : 'E'}`,
+  );
 }

@@ -1,14 +1,16 @@
-import { memoize, sortBy, uniq } from 'lodash-es';
-import { DAY_MS } from '../time/durations';
-import {
-  formatUtcOffset,
-  getUtcOffsetMinutes,
-  listTimezones,
-} from '../time/zones';
+import { memoize, range, sortBy, uniq } from 'lodash-es';
+import { formatUtcOffset, listTimezones } from '../time/zones';
 import { searchCities } from './searchCities';
 import { matchesPrefixes, toSearchWords } from './searchText';
 
-const HALF_YEAR_MS = 183 * DAY_MS;
+/** Every half hour, and the quarter-hour offsets of Nepal, Eucla and the Chatham Islands. */
+const FIXED_OFFSET_MINUTES = [
+  ...range(-12, 14.5, 0.5),
+  5.75,
+  8.75,
+  12.75,
+  13.75,
+].map(hours => hours * 60);
 
 const getZoneKeywords = memoize(toSearchWords);
 
@@ -30,11 +32,9 @@ export function searchTimezones(query: string): string[] {
   ]);
 }
 
-/** Each offset that a zone uses in either season around `now`, from west to east. */
-export function listFixedOffsetTimezones(now: number): string[] {
-  const offsets = listTimezones().flatMap(timezone => [
-    getUtcOffsetMinutes(now, timezone),
-    getUtcOffsetMinutes(now + HALF_YEAR_MS, timezone),
-  ]);
-  return sortBy(uniq(offsets)).map(formatUtcOffset);
+/** A change of zone rules is usually an hour, so those nearest to `offsetMinutes` come first. */
+export function listFixedOffsetTimezones(offsetMinutes: number): string[] {
+  return sortBy(FIXED_OFFSET_MINUTES, minutes =>
+    Math.abs(minutes - offsetMinutes),
+  ).map(formatUtcOffset);
 }

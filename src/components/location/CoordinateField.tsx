@@ -1,0 +1,58 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import {
+  DEGREE_LIMITS,
+  MAX_COORDINATE_LENGTH,
+  type Axis,
+  type CoordinateError,
+} from '../../location/parseCoordinates';
+import { useFormatter } from '../../state/LocaleProvider';
+import { TextField } from '../ui/TextField';
+
+/** The position of the Kaʿbah. */
+const EXAMPLES = { latitude: 21.4225, longitude: 39.8262 };
+
+interface CoordinateFieldProps extends Omit<
+  ComponentProps<typeof TextField>,
+  'label'
+> {
+  axis: Axis;
+  error: CoordinateError | null;
+}
+
+export function CoordinateField({
+  axis,
+  error,
+  ...fieldProps
+}: CoordinateFieldProps) {
+  const { t } = useTranslation();
+  const { formatDigits } = useFormatter();
+  const errorValues = { example: EXAMPLES[axis], limit: DEGREE_LIMITS[axis] };
+  return (
+    <TextField
+      label={t(`location.coordinates.${axis}`)}
+      placeholder={formatDigits(EXAMPLES[axis])}
+      errorMessage={
+        error
+          ? t(`location.coordinates.errors.${error}`, errorValues)
+          : undefined
+      }
+      // The numeric keypad of iOS has no minus sign.
+      keyboardType={
+        Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'
+      }
+      maxLength={MAX_COORDINATE_LENGTH}
+      style={styles.field}
+      inputStyle={styles.input}
+      testID={`${axis}-field`}
+      {...fieldProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+  // The minus sign stays before its number in a right-to-left layout.
+  input: { direction: 'ltr', writingDirection: 'ltr' },
+});

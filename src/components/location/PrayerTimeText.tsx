@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { PrayerDay, PrayerName } from '../../prayer/prayerDay';
+import { getPrayerTime } from '../../prayer/timeline';
+import { AppText, type AppTextProps } from '../ui/AppText';
+import { TimeText } from '../ui/TimeText';
+
+export const ESTIMATE_MARK = '≈';
+
+interface PrayerTimeTextProps extends AppTextProps {
+  day: PrayerDay;
+  prayer: PrayerName;
+}
+
+/** A prayer's time, marked when it is estimated. */
+export function PrayerTimeText({
+  day,
+  prayer,
+  ...textProps
+}: PrayerTimeTextProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      {day.estimatedPrayers.includes(prayer) && (
+        <AppText tone={textProps.tone} aria-label={t('clock.estimated')}>
+          {ESTIMATE_MARK}
+        </AppText>
+      )}
+      <TimeText instant={getPrayerTime(day, prayer)} {...textProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

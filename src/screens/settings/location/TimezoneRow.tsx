@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecoilValue } from 'recoil';
+import { useLocationText } from '../../../components/location/useLocationText';
+import { Dialog } from '../../../components/ui/Dialog';
+import { ListRow } from '../../../components/ui/ListRow';
+import { settingsAtom } from '../../../state/atoms';
+import { useRuntime } from '../../../state/runtimeContext';
+import { TimezonePicker } from './TimezonePicker';
+import type { TimezoneChoice } from './TimezoneList';
+
+export function TimezoneRow() {
+  const { t } = useTranslation();
+  const { formatTimezone, formatLocalTime } = useLocationText();
+  const { settings } = useRuntime();
+  const { timezone, followsDeviceTimezone } = useRecoilValue(settingsAtom);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function saveChoice(choice: TimezoneChoice) {
+    setIsOpen(false);
+    settings.update(choice);
+  }
+
+  return (
+    <>
+      <ListRow
+        title={t('location.timezone.title')}
+        subtitle={formatTimezone(timezone)}
+        value={
+          followsDeviceTimezone
+            ? t('location.timezone.device')
+            : formatLocalTime(timezone)
+        }
+        onPress={() => setIsOpen(true)}
+        testID="timezone"
+      />
+      {isOpen && (
+        <Dialog
+          title={t('location.timezone.title')}
+          isFullHeight
+          onClose={() => setIsOpen(false)}
+        >
+          <TimezonePicker
+            value={{ timezone, followsDeviceTimezone }}
+            onChange={saveChoice}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

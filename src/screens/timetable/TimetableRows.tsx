@@ -1,0 +1,158 @@
+import { compact } from 'lodash-es';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ESTIMATE_MARK } from '../../components/location/PrayerTimeText';
+import { AppText } from '../../components/ui/AppText';
+import { FitToWidth } from '../../components/ui/FitToWidth';
+import {
+  PRAYER_NAMES,
+  type PrayerDay,
+  type PrayerName,
+} from '../../prayer/prayerDay';
+import { getPrayerTime } from '../../prayer/timeline';
+import { useFormatter } from '../../state/LocaleProvider';
+import { createThemedStyles } from '../../theme/ThemeProvider';
+import { RADII, SPACE } from '../../theme/tokens';
+import { FRIDAY, getWeekday } from '../../time/calendarDates';
+
+interface RowProps {
+  /** Whether the two dates are side by side. */
+  isWide: boolean;
+}
+
+interface DayRowProps extends RowProps {
+  day: PrayerDay;
+  isToday: boolean;
+}
+
+function ColumnTitle({ children }: { children: string }) {
+  return (
+    <AppText variant="caption" weight="SemiBold" tone="secondary">
+      {children}
+    </AppText>
+  );
+}
+
+/** Hidden from screen readers, because each day's label names its prayers. */
+export function HeaderRow({ isWide }: RowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.row, styles.header]}>
+      <View style={isWide ? styles.wideDates : styles.stackedDates}>
+        <View style={isWide && styles.gregorianColumn}>
+          <ColumnTitle>{t('timetable.date')}</ColumnTitle>
+        </View>
+        {isWide && <ColumnTitle>{t('timetable.hijriDate')}</ColumnTitle>}
+      </View>
+      {PRAYER_NAMES.map(prayer => (
+        <FitToWidth key={prayer} style={styles.timeCell}>
+          <ColumnTitle>{t(`common.prayers.${prayer}`)}</ColumnTitle>
+        </FitToWidth>
+      ))}
+    </View>
+  );
+}
+
+export function DayRow({ day, isToday, isWide }: DayRowProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatHijriDate, formatTime, formatTimeParts } =
+    useFormatter();
+  const styles = useStyles();
+  const isFriday = getWeekday(day.date) === FRIDAY;
+  const tone = isToday ? 'accent' : 'text';
+  const weight = isToday || isFriday ? 'Bold' : 'Medium';
+  const isEstimated = (prayer: PrayerName) =>
+    day.estimatedPrayers.includes(prayer);
+  const accessibilityLabel = compact([
+    isToday && t('calendar.today'),
+    formatDate(day.date, { weekday: 'long' }),
+    formatHijriDate(day),
+    ...PRAYER_NAMES.flatMap(prayer => [
+      `${t(`common.prayers.${prayer}`)} ${formatTime(getPrayerTime(day, prayer))}`,
+      isEstimated(prayer) && t('clock.estimated'),
+    ]),
+  ]).join(', ');
+
+  return (
+    <View
+      accessible
+      aria-label={accessibilityLabel}
+      style={[
+        styles.row,
+        isWide && styles.wideRow,
+        isFriday && styles.friday,
+        isToday && styles.today,
+      ]}
+      testID={`timetable-day-${day.date}`}
+    >
+      <View style={isWide ? styles.wideDates : styles.stackedDates}>
+        <View style={[styles.gregorianDate, isWide && styles.gregorianColumn]}>
+          <AppText weight={weight} tone={tone}>
+            {formatDate(day.date, { weekday: 'short' })}
+          </AppText>
+          {isToday && (
+            <View style={styles.badge}>
+              <AppText variant="caption" weight="SemiBold" tone="onAccent">
+                {t('calendar.today')}
+              </AppText>
+            </View>
+          )}
+        </View>
+        <AppText
+          variant={isWide ? 'body' : 'caption'}
+          tone={isToday ? 'accent' : 'secondary'}
+        >
+          {formatHijriDate(day, { withYear: false })}
+        </AppText>
+      </View>
+      {PRAYER_NAMES.map(prayer => (
+        <AppText
+          key={prayer}
+          variant={isWide ? 'heading' : 'body'}
+          weight={weight}
+          tone={tone}
+          isTabular
+          isCentered
+          style={styles.timeCell}
+        >
+          {isEstimated(prayer) && (
+            <AppText isInline variant="caption" tone="secondary">
+              {ESTIMATE_MARK}
+            </AppText>
+          )}
+          {formatTimeParts(getPrayerTime(day, prayer)).digits}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isCompact }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: isCompact ? SPACE.md : SPACE.xl,
+    paddingEnd: SPACE.xs,
+    paddingVertical: isCompact ? SPACE.xs : SPACE.sm,
+  },
+  wideRow: { paddingVertical: SPACE.md },
+  header: { paddingVertical: isCompact ? SPACE.sm : SPACE.md },
+  friday: { backgroundColor: colors.control },
+  today: { backgroundColor: colors.tint },
+  stackedDates: { width: '29%' },
+  wideDates: { width: '39%', flexDirection: 'row', alignItems: 'center' },
+  gregorianColumn: { width: '58%' },
+  gregorianDate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
+  badge: {
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accent,
+  },
+  timeCell: { flex: 1 },
+}));
