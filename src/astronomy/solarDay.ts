@@ -1,11 +1,13 @@
 // Chapter and formula numbers refer to Jean Meeus, Astronomical Algorithms, 2nd edition.
 import { DAY_MS } from '../time/durations';
-import { acos, atan2, cos, sin, tan } from './angles';
+import { atan2, cos, sin, tan } from './angles';
 import { getSunPosition, MS_PER_DEGREE, type SunPosition } from './sunPosition';
 
 /** The altitude of the sun's centre at sunrise and sunset: 34′ of refraction and 16′ of radius. */
 export const HORIZON_DEGREES = -50 / 60;
 
+const HALF_DAY_MS = DAY_MS / 2;
+const MS_PER_RADIAN = HALF_DAY_MS / Math.PI;
 const CONVERGENCE_TOLERANCE_MS = 1000;
 const MAX_ITERATION_COUNT = 20;
 
@@ -23,7 +25,7 @@ export type Direction = 'RISING' | 'SETTING';
 export function createSolarDay(epochDay: number, longitude: number): SolarDay {
   const start = epochDay * DAY_MS - longitude * MS_PER_DEGREE;
   return {
-    meanNoon: start + DAY_MS / 2,
+    meanNoon: start + HALF_DAY_MS,
     startPosition: getSunPosition(start),
     endPosition: getSunPosition(start + DAY_MS),
   };
@@ -32,7 +34,7 @@ export function createSolarDay(epochDay: number, longitude: number): SolarDay {
 /** Linear interpolation across a day errs by at most 0.001° and 0.1 s. */
 function interpolatePosition(day: SolarDay, instant: number): SunPosition {
   const { meanNoon, startPosition: start, endPosition: end } = day;
-  const fraction = 0.5 + (instant - meanNoon) / DAY_MS;
+  const fraction = 0.5 + (instant - meanNoon) / (2 * HALF_DAY_MS);
   return {
     declination:
       start.declination + fraction * (end.declination - start.declination),
@@ -72,21 +74,22 @@ export function findAltitudeTime(
   altitude: number,
   direction: Direction,
 ): number {
-  const signedMsPerDegree =
-    direction === 'RISING' ? -MS_PER_DEGREE : MS_PER_DEGREE;
+  const sign = direction === 'RISING' ? -1 : 1;
   const sinAltitude = sin(altitude);
   const sinLatitude = sin(latitude);
   const cosLatitude = cos(latitude);
-  let time = day.meanNoon + 90 * signedMsPerDegree;
+  let time = day.meanNoon + (sign * HALF_DAY_MS) / 2;
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     const { declination, equationOfTimeMs } = interpolatePosition(day, time);
+    const declinationRadians = (declination * Math.PI) / 180;
     // Formula 15.1.
     const cosHourAngle =
-      (sinAltitude - sinLatitude * sin(declination)) /
-      (cosLatitude * cos(declination));
-    const hourAngle = acos(Math.min(1, Math.max(-1, cosHourAngle)));
+      (sinAltitude - sinLatitude * Math.sin(declinationRadians)) /
+      (cosLatitude * Math.cos(declinationRadians));
+    const hourAngleRadians = Math.acos(Math.min(1, Math.max(-1, cosHourAngle)));
     const previousTime = time;
-    time = day.meanNoon - equationOfTimeMs + hourAngle * signedMsPerDegree;
+    time =
+      day.meanNoon - equationOfTimeMs + sign * hourAngleRadians * MS_PER_RADIAN;
     if (Math.abs(time - previousTime) < CONVERGENCE_TOLERANCE_MS) {
       break;
     }

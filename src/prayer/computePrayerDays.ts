@@ -1,13 +1,13 @@
 import { convertEpochDayToHijri, RAMADAN } from '../hijri/hijriCalendar';
 import type { Settings } from '../settings/settings';
 import { fromEpochDay, toEpochDay } from '../time/calendarDates';
-import { MINUTE_MS, padTwoDigits } from '../time/durations';
+import { padTwoDigits } from '../time/durations';
 import { computeDaylight } from './daylight';
 import { computePrayerCycle, type PrayerCycle } from './prayerCycle';
 import { PRAYER_NAMES, type PrayerDay } from './prayerDay';
 import { createSolarDateConverter } from './solarDate';
 
-/** lodash's `memoize` is several times slower than a Map on numeric keys. */
+/** lodash's `memoize` keeps numeric keys in a plain object, which is slower than a Map. */
 function memoizeByDay<Result>(compute: (epochDay: number) => Result) {
   const results = new Map<number, Result>();
   return (epochDay: number): Result => {
@@ -20,12 +20,11 @@ function memoizeByDay<Result>(compute: (epochDay: number) => Result) {
   };
 }
 
-/** Equals `toISOString` for an `instant` on a whole minute, but reuses the formatted date. */
-function formatInstant(
-  instant: number,
+/** Gives the format of `toISOString`, which is slower than the whole calculation of a time. */
+function formatMinute(
+  epochMinute: number,
   formatDate: typeof fromEpochDay,
 ): string {
-  const epochMinute = instant / MINUTE_MS;
   const epochHour = Math.floor(epochMinute / 60);
   const date = formatDate(Math.floor(epochHour / 24));
   return `${date}T${padTwoDigits(epochHour % 24)}:${padTwoDigits(epochMinute % 60)}:00.000Z`;
@@ -39,12 +38,12 @@ function joinCycles(
 ) {
   return {
     times: {
-      Fajr: formatInstant(ending.times.Fajr, formatDate),
-      Sunrise: formatInstant(ending.times.Sunrise, formatDate),
-      Dhuhr: formatInstant(starting.times.Dhuhr, formatDate),
-      Asr: formatInstant(starting.times.Asr, formatDate),
-      Maghrib: formatInstant(starting.times.Maghrib, formatDate),
-      Isha: formatInstant(starting.times.Isha, formatDate),
+      Fajr: formatMinute(ending.times.Fajr, formatDate),
+      Sunrise: formatMinute(ending.times.Sunrise, formatDate),
+      Dhuhr: formatMinute(starting.times.Dhuhr, formatDate),
+      Asr: formatMinute(starting.times.Asr, formatDate),
+      Maghrib: formatMinute(starting.times.Maghrib, formatDate),
+      Isha: formatMinute(starting.times.Isha, formatDate),
     },
     estimatedPrayers: PRAYER_NAMES.filter(prayer =>
       prayer === 'Fajr' || prayer === 'Sunrise'

@@ -104,7 +104,7 @@ export function computeDaylight(
     ? fixSunPosition(trueSun, solarEpochDay, fixedSunPosition)
     : trueSun;
   const sun = fixedSunPosition?.scope === 'ALL_TIMES' ? fajrAndAsrSun : trueSun;
-  const latitudes = getReferenceLatitudes(sun, settings.latitude, horizon);
+  const latitudes = getReferenceLatitudes(sun, settings.latitude);
   return {
     solarEpochDay,
     sun,
@@ -112,7 +112,7 @@ export function computeDaylight(
     latitudes,
     sunrise: findAltitudeTime(sun, latitudes.morning, horizon, 'RISING'),
     transit: getTransitTime(sun),
-    asr: findAsr(settings, solarEpochDay, fajrAndAsrSun, latitudes.noon),
+    asr: findAsr(settings, solarEpochDay, fajrAndAsrSun, latitudes.asr),
     sunset: findAltitudeTime(sun, latitudes.evening, horizon, 'SETTING'),
     trueSunset: findTrueSunset(trueSun, settings.latitude),
   };

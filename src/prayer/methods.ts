@@ -28,6 +28,8 @@ export interface Method {
   offsetMinutes?: Partial<Record<PrayerName, number>>;
   /** A time that is not listed rounds to the nearest minute. */
   rounding?: Partial<Record<PrayerName, Rounding>>;
+  /** The true sunset, rounded this way, is the earliest Maghrib. The default is up. */
+  trueSunsetRounding?: Rounding;
   fixedSunPosition?: FixedSunPosition;
   /** The hour UT whose declination gives Asr's noon shadow, where it is not local noon. */
   noonShadowHour?: number;
@@ -54,7 +56,12 @@ export const METHODS: Record<MethodId, Method> = {
   ISNA: { fajrAngle: 15, isha: { angle: 15 }, ...DEFAULT_MARGINS },
   KARACHI: { fajrAngle: 18, isha: { angle: 18 }, ...DEFAULT_MARGINS },
   FRANCE: { fajrAngle: 12, isha: { angle: 12 }, ...DEFAULT_MARGINS },
-  EGYPT: { fajrAngle: 19.5, isha: { angle: 17.5 } },
+  // The Survey Authority prints sunset to the nearest minute, with no margin.
+  EGYPT: {
+    fajrAngle: 19.5,
+    isha: { angle: 17.5 },
+    trueSunsetRounding: 'NEAREST',
+  },
   UMM_AL_QURA: {
     fajrAngle: 18.5,
     isha: { minutes: 90, ramadanMinutes: 120 },

@@ -11,14 +11,9 @@ import {
   type Night,
 } from './twilight';
 
-const MIN_GAP_MS = MINUTE_MS;
+const MIN_GAP_MINUTES = 1;
 
-const ROUNDING_FUNCTIONS: Record<Rounding, (minutes: number) => number> = {
-  NEAREST: Math.round,
-  UP: Math.ceil,
-  DOWN: Math.floor,
-};
-
+/** Whole minutes since 1970-01-01T00:00Z. */
 type CycleTimes = Record<PrayerName, number>;
 
 /** Fajr and Sunrise are those of the day after the other four. */
@@ -27,20 +22,44 @@ export interface PrayerCycle {
   isEstimated: Record<PrayerName, boolean>;
 }
 
-/** Applies the method's offset, `earliestTime`, the method's rounding and the household's adjustment. */
-function adjustTime(
+function toEpochMinute(instant: number, rounding: Rounding): number {
+  const minutes = instant / MINUTE_MS;
+  switch (rounding) {
+    case 'NEAREST':
+      return Math.round(minutes);
+    case 'UP':
+      return Math.ceil(minutes);
+    case 'DOWN':
+      return Math.floor(minutes);
+  }
+}
+
+/** Applies the method's rounding and offset, and the household's adjustment. */
+function toAdjustedMinute(
   settings: LocatedSettings,
   prayer: PrayerName,
-  time: number,
-  earliestTime: number | null = null,
+  instant: number,
 ): number {
   const { offsetMinutes, rounding } = METHODS[settings.method];
-  const offsetTime = time + (offsetMinutes?.[prayer] ?? 0) * MINUTE_MS;
-  const roundMinutes = ROUNDING_FUNCTIONS[rounding?.[prayer] ?? 'NEAREST'];
-  const minutes = roundMinutes(
-    Math.max(offsetTime, earliestTime ?? offsetTime) / MINUTE_MS,
+  return (
+    toEpochMinute(instant, rounding?.[prayer] ?? 'NEAREST') +
+    (offsetMinutes?.[prayer] ?? 0) +
+    settings.adjustments[prayer]
   );
-  return (minutes + settings.adjustments[prayer]) * MINUTE_MS;
+}
+
+/** Far from its own country, a method's fixed sun can set before the true one does. */
+function getEarliestMaghrib(
+  settings: LocatedSettings,
+  trueSunset: number | null,
+): number {
+  if (trueSunset === null) {
+    return -Infinity;
+  }
+  const { trueSunsetRounding = 'UP' } = METHODS[settings.method];
+  return (
+    toEpochMinute(trueSunset, trueSunsetRounding) + settings.adjustments.Maghrib
+  );
 }
 
 /**
@@ -48,16 +67,16 @@ function adjustTime(
  * earlier. Isha yields to Fajr, and Fajr to Sunrise.
  */
 function orderTimes(times: CycleTimes, nextDhuhr: number): CycleTimes {
-  const latestSunrise = Math.min(times.Sunrise, nextDhuhr - MIN_GAP_MS);
-  const latestFajr = Math.min(times.Fajr, latestSunrise - MIN_GAP_MS);
-  const latestIsha = Math.min(times.Isha, latestFajr - MIN_GAP_MS);
+  const latestSunrise = Math.min(times.Sunrise, nextDhuhr - MIN_GAP_MINUTES);
+  const latestFajr = Math.min(times.Fajr, latestSunrise - MIN_GAP_MINUTES);
+  const latestIsha = Math.min(times.Isha, latestFajr - MIN_GAP_MINUTES);
 
   const { Dhuhr } = times;
-  const Asr = Math.max(times.Asr, Dhuhr + MIN_GAP_MS);
-  const Maghrib = Math.max(times.Maghrib, Asr + MIN_GAP_MS);
-  const Isha = Math.max(latestIsha, Maghrib + MIN_GAP_MS);
-  const Fajr = Math.max(latestFajr, Isha + MIN_GAP_MS);
-  const Sunrise = Math.max(latestSunrise, Fajr + MIN_GAP_MS);
+  const Asr = Math.max(times.Asr, Dhuhr + MIN_GAP_MINUTES);
+  const Maghrib = Math.max(times.Maghrib, Asr + MIN_GAP_MINUTES);
+  const Isha = Math.max(latestIsha, Maghrib + MIN_GAP_MINUTES);
+  const Fajr = Math.max(latestFajr, Isha + MIN_GAP_MINUTES);
+  const Sunrise = Math.max(latestSunrise, Fajr + MIN_GAP_MINUTES);
   return { Dhuhr, Asr, Maghrib, Isha, Fajr, Sunrise };
 }
 
@@ -72,26 +91,26 @@ export function computePrayerCycle(
   const isha = getIshaTwilight(settings, night);
   const fajr = getFajrTwilight(settings, night);
   const times = {
-    Dhuhr: adjustTime(settings, 'Dhuhr', transit),
-    Asr: adjustTime(settings, 'Asr', asr),
-    // Far from its own country, a method's fixed sun can set before the true one.
-    Maghrib: adjustTime(
-      settings,
-      'Maghrib',
-      sunset + maghrib.durationMs,
-      trueSunset,
+    Dhuhr: toAdjustedMinute(settings, 'Dhuhr', transit),
+    Asr: toAdjustedMinute(settings, 'Asr', asr),
+    Maghrib: Math.max(
+      toAdjustedMinute(settings, 'Maghrib', sunset + maghrib.durationMs),
+      getEarliestMaghrib(settings, trueSunset),
     ),
-    Isha: adjustTime(settings, 'Isha', sunset + isha.durationMs),
-    Fajr: adjustTime(settings, 'Fajr', sunrise - fajr.durationMs),
-    Sunrise: adjustTime(settings, 'Sunrise', sunrise),
+    Isha: toAdjustedMinute(settings, 'Isha', sunset + isha.durationMs),
+    Fajr: toAdjustedMinute(settings, 'Fajr', sunrise - fajr.durationMs),
+    Sunrise: toAdjustedMinute(settings, 'Sunrise', sunrise),
   };
   const isPolarEvening = dayBefore.latitudes.evening !== settings.latitude;
   const isPolarMorning = dayAfter.latitudes.morning !== settings.latitude;
   return {
-    times: orderTimes(times, adjustTime(settings, 'Dhuhr', dayAfter.transit)),
+    times: orderTimes(
+      times,
+      toAdjustedMinute(settings, 'Dhuhr', dayAfter.transit),
+    ),
     isEstimated: {
       Dhuhr: false,
-      Asr: dayBefore.latitudes.noon !== settings.latitude,
+      Asr: dayBefore.latitudes.asr !== settings.latitude,
       Maghrib: isPolarEvening || maghrib.isLimited,
       Isha: isPolarEvening || isha.isLimited,
       Fajr: isPolarMorning || fajr.isLimited,
