@@ -1,7 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import HandHeart from 'lucide-react-native/icons/hand-heart';
+import Heart from 'lucide-react-native/icons/heart';
 import Lock from 'lucide-react-native/icons/lock';
-import Mosque from 'lucide-react-native/icons/mosque';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
@@ -29,7 +29,7 @@ export function DonationRow({
   return (
     <Touchable role="link" onPress={onPress} style={styles.row} testID={testID}>
       <IconTile
-        icon={title === null ? Mosque : HandHeart}
+        icon={title === null ? MoonStar : Heart}
         size={isCompact ? 40 : 56}
       />
       <View style={styles.texts}>

@@ -1,7 +1,9 @@
+import { compact } from 'lodash-es';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 import type { MosqueDetails } from '../../../contract/mosque';
+import { getIqamahName } from '../../components/mosque/iqamahName';
 import { useTimezoneNote } from '../../components/mosque/useTimezoneNote';
 import { AppText } from '../../components/ui/AppText';
 import { CardGroup } from '../../components/ui/CardGroup';
@@ -12,7 +14,7 @@ import { ADHAN_PRAYERS, type AdhanPrayer } from '../../prayer/prayerDay';
 import { getPrayerTime } from '../../prayer/timeline';
 import { localeAtom, minuteAtom, scheduleAtom } from '../../state/atoms';
 import { useFormatter } from '../../state/LocaleProvider';
-import { createThemedStyles } from '../../theme/ThemeProvider';
+import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 
 interface IqamahRowProps {
   prayer: AdhanPrayer;
@@ -25,6 +27,7 @@ interface IqamahRowProps {
 function IqamahRow({ prayer, title, entry, isNext }: IqamahRowProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
+  const { isCompact } = useTheme();
   const styles = useStyles();
   const { uses24HourClock } = useRecoilValue(localeAtom);
   const today = useRecoilValue(scheduleAtom).timeline?.today;
@@ -32,16 +35,19 @@ function IqamahRow({ prayer, title, entry, isNext }: IqamahRowProps) {
     ? `${t('common.khutbah')} ${formatTime(entry.jumuah.khutbahTime)}`
     : today &&
       `${t('common.adhan')} ${formatTime(getPrayerTime(today, prayer))}`;
+  const subtitleLines = compact([entry?.jumuah?.label, isCompact && caption]);
   const times = (
     <>
-      <AppText
-        variant="caption"
-        tone="secondary"
-        isTabular
-        style={styles.caption}
-      >
-        {caption}
-      </AppText>
+      {!isCompact && (
+        <AppText
+          variant="caption"
+          tone="secondary"
+          isTabular
+          style={styles.caption}
+        >
+          {caption}
+        </AppText>
+      )}
       <View style={[styles.time, !uses24HourClock && styles.timeWithDayPeriod]}>
         {entry ? (
           <TimeText
@@ -61,7 +67,7 @@ function IqamahRow({ prayer, title, entry, isNext }: IqamahRowProps) {
   return (
     <ListRow
       title={title}
-      subtitle={entry?.jumuah?.label ?? undefined}
+      subtitle={subtitleLines.join('\n') || undefined}
       isHighlighted={isNext}
       trailing={times}
       testID={`hub-iqamah-${prayer}`}
@@ -80,7 +86,7 @@ export function IqamahGroup({ details }: { details: MosqueDetails }) {
 
   function getTitle(entry: IqamahEntry): string {
     if (!entry.jumuah) {
-      return t(`common.prayers.${entry.prayer}`);
+      return getIqamahName(t, entry.prayer);
     }
     return sessions.length === 1
       ? t('common.jumuah')
@@ -94,7 +100,7 @@ export function IqamahGroup({ details }: { details: MosqueDetails }) {
         <IqamahRow
           key={prayer}
           prayer={prayer}
-          title={t(`common.prayers.${prayer}`)}
+          title={getIqamahName(t, prayer)}
         />
       );
     }

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import Mosque from 'lucide-react-native/icons/mosque';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -38,7 +38,7 @@ function MosqueRow({
       value={distanceText}
       leading={
         <IconTile
-          icon={isLinked ? Check : Mosque}
+          icon={isLinked ? Check : MoonStar}
           surface={isLinked ? 'primary' : 'tinted'}
           size={isCompact ? 36 : 46}
         />

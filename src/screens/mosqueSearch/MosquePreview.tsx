@@ -3,9 +3,10 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Link2 from 'lucide-react-native/icons/link-2';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 import type { MosqueDetails, MosqueSummary } from '../../../contract/mosque';
+import { getIqamahName } from '../../components/mosque/iqamahName';
 import { JumuahGroup } from '../../components/mosque/JumuahGroup';
 import { TimeColumns } from '../../components/mosque/TimeColumns';
 import { useTimezoneNote } from '../../components/mosque/useTimezoneNote';
@@ -28,7 +29,7 @@ function IqamahSummary({ details }: { details: MosqueDetails }) {
   const columns = listIqamahEntries(details, useRecoilValue(scheduleAtom).date)
     .filter(({ jumuah }) => !jumuah)
     .map(({ prayer, time }) => ({
-      label: t(`common.prayers.${prayer}`),
+      label: getIqamahName(t, prayer),
       time,
     }));
   if (columns.length === 0) {
@@ -47,6 +48,25 @@ function IqamahSummary({ details }: { details: MosqueDetails }) {
   );
 }
 
+function PreviewNotes({ mosque }: { mosque: MosqueSummary }) {
+  const { t } = useTranslation();
+  const { joinParts } = useFormatter();
+  const linkedMosque = useRecoilValue(mosqueDetailsAtom);
+  const distanceText = useDistanceText(mosque);
+  return (
+    <View style={styles.notes}>
+      <AppText variant="caption" weight="SemiBold" tone="secondary">
+        {joinParts([distanceText, mosque.city])}
+      </AppText>
+      {linkedMosque && linkedMosque.id !== mosque.id && (
+        <AppText variant="caption" tone="secondary" numberOfLines={2}>
+          {t('mosque.preview.replaces', { name: linkedMosque.name })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 interface MosquePreviewProps {
   mosque: MosqueSummary;
   onClose(): void;
@@ -59,10 +79,7 @@ export function MosquePreview({
   onLinked,
 }: MosquePreviewProps) {
   const { t } = useTranslation();
-  const { joinParts } = useFormatter();
   const { client, linkMosque } = useRuntime().mosque;
-  const linkedMosque = useRecoilValue(mosqueDetailsAtom);
-  const distanceText = useDistanceText(mosque);
   const { result, retryRequest } = useRequest(
     useCallback(() => client.fetchDetails(mosque.id), [client, mosque.id]),
   );
@@ -78,16 +95,7 @@ export function MosquePreview({
 
   const actions = (
     <>
-      {linkedMosque && linkedMosque.id !== mosque.id && (
-        <AppText
-          variant="caption"
-          tone="secondary"
-          numberOfLines={2}
-          style={styles.replacementNote}
-        >
-          {t('mosque.preview.replaces', { name: linkedMosque.name })}
-        </AppText>
-      )}
+      <PreviewNotes mosque={mosque} />
       <Button
         label={t('mosque.preview.link')}
         icon={Link2}
@@ -105,9 +113,6 @@ export function MosquePreview({
       actions={actions}
       testID="mosque-preview"
     >
-      <AppText tone="secondary">
-        {joinParts([mosque.city, distanceText])}
-      </AppText>
       {!result && <SkeletonRows rowCount={3} />}
       {result && result.status !== 'OK' && (
         <Banner
@@ -127,5 +132,5 @@ export function MosquePreview({
 }
 
 const styles = StyleSheet.create({
-  replacementNote: { flex: 1, minWidth: 160, alignSelf: 'center' },
+  notes: { flex: 1, minWidth: 160, alignSelf: 'center' },
 });

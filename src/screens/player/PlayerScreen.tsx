@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Headphones from 'lucide-react-native/icons/headphones';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
 import { useRecoilValue } from 'recoil';
 import { Button } from '../../components/ui/Button';
@@ -28,7 +28,7 @@ export function PlayerScreen() {
         playback && (
           <Button
             surface="plain"
-            icon={Square}
+            icon={CircleStop}
             label={t('common.stop')}
             onPress={handleStop}
             testID="player-stop"

@@ -3,7 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Mosque from 'lucide-react-native/icons/mosque';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -97,7 +97,7 @@ export function MosquePage() {
           title={details.name}
           isUserText
           subtitle={details.city}
-          leading={<IconTile icon={Mosque} surface="primary" />}
+          leading={<IconTile icon={MoonStar} surface="primary" />}
           onPress={() => navigation.navigate('MosqueHub')}
           testID="mosque-open-hub"
         />
