@@ -1,12 +1,19 @@
 import NativeSlider from '@react-native-community/slider';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type { NumberRange } from '../../settings/settings';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 
-// The platforms disagree on whether a slider follows the layout direction, so the
-// layout is fixed and `inverted` alone mirrors it.
-const FIXED_DIRECTION: ViewStyle = { direction: 'ltr' };
+// Android's SeekBar mirrors itself in a right-to-left layout, which would cancel `inverted`.
+const FIXED_DIRECTION = Platform.select<ViewStyle>({
+  android: { direction: 'ltr' },
+});
 
 export interface SliderProps {
   /** Read by screen readers, with `valueText`. */

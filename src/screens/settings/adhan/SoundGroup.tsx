@@ -1,0 +1,137 @@
+import Play from 'lucide-react-native/icons/play';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getVoiceVolume } from '../../../audio/voices';
+import { CardGroup } from '../../../components/ui/CardGroup';
+import { IconTile } from '../../../components/ui/IconTile';
+import { ListRow, SwitchRow } from '../../../components/ui/ListRow';
+import { ADHAN_PRAYERS } from '../../../prayer/prayerDay';
+import { useRuntime } from '../../../state/runtimeContext';
+import { SliderRow } from '../ControlRows';
+import { useSettings } from '../useSettings';
+import { useAdhanPrefs } from './useAdhanPrefs';
+import { useVoiceLabel } from './useVoiceChoices';
+import { VoiceDialog } from './VoiceDialog';
+
+const VOLUME_STEP_PERCENT = 5;
+
+/** Half of `volume`, rounded up to a step of the slider. */
+function getInitialFajrVolume(volume: number): number {
+  const stepCount = Math.ceil(
+    Math.round(volume * 100) / 2 / VOLUME_STEP_PERCENT,
+  );
+  return (stepCount * VOLUME_STEP_PERCENT) / 100;
+}
+
+interface VolumeRowProps {
+  title: string;
+  volume: number;
+  maxVolume?: number;
+  onChange(volume: number): void;
+  testID: string;
+}
+
+function VolumeRow({
+  volume,
+  maxVolume = 1,
+  onChange,
+  ...rowProps
+}: VolumeRowProps) {
+  const { t } = useTranslation();
+  const percent = Math.round(volume * 100);
+  // A slider needs a range of at least one step.
+  const maxPercent = Math.max(Math.round(maxVolume * 100), VOLUME_STEP_PERCENT);
+  return (
+    <SliderRow
+      value={percent}
+      valueText={t('common.percent', { value: percent })}
+      range={{ min: 0, max: maxPercent }}
+      step={VOLUME_STEP_PERCENT}
+      onChange={nextPercent => onChange(nextPercent / 100)}
+      {...rowProps}
+    />
+  );
+}
+
+function DuaRecordingRow() {
+  const { t } = useTranslation();
+  const [settings, updateSettings] = useSettings();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t('settings.adhan.duaRecording');
+  const voiceLabel = useVoiceLabel('DUA', settings.duaVoiceId);
+  return (
+    <>
+      <ListRow
+        title={title}
+        value={voiceLabel}
+        onPress={() => setIsOpen(true)}
+        testID="dua-voice"
+      />
+      {isOpen && (
+        <VoiceDialog
+          title={title}
+          kind="DUA"
+          selectedId={settings.duaVoiceId}
+          onSelect={duaVoiceId => updateSettings({ duaVoiceId })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function SoundGroup() {
+  const { t } = useTranslation();
+  const { alerts } = useRuntime();
+  const [settings, updateSettings] = useSettings();
+  const [prefs, updatePrefs] = useAdhanPrefs();
+  const isDuaOn = ADHAN_PRAYERS.some(prayer => prefs[prayer].duaAfter);
+  const hasFajrVolume = settings.fajrVolume !== null;
+  return (
+    <CardGroup
+      title={t('settings.adhan.sound')}
+      footnote={t('settings.adhan.volumeNote')}
+    >
+      <SwitchRow
+        title={t('settings.adhan.dua')}
+        subtitle={t('settings.adhan.duaHint')}
+        isOn={isDuaOn}
+        onChange={duaAfter => updatePrefs(ADHAN_PRAYERS, { duaAfter })}
+        testID="dua-switch"
+      />
+      {isDuaOn && <DuaRecordingRow />}
+      <VolumeRow
+        title={t('settings.adhan.volume')}
+        volume={settings.volume}
+        onChange={volume => updateSettings({ volume })}
+        testID="volume"
+      />
+      <SwitchRow
+        title={t('settings.adhan.quieterFajr')}
+        isOn={hasFajrVolume}
+        onChange={isOn =>
+          updateSettings({
+            fajrVolume: isOn ? getInitialFajrVolume(settings.volume) : null,
+          })
+        }
+        testID="fajr-volume-switch"
+      />
+      {hasFajrVolume && (
+        <VolumeRow
+          title={t('settings.adhan.fajrVolume')}
+          volume={getVoiceVolume('FAJR_ADHAN', settings)}
+          maxVolume={settings.volume}
+          onChange={fajrVolume => updateSettings({ fajrVolume })}
+          testID="fajr-volume"
+        />
+      )}
+      <ListRow
+        title={t('settings.adhan.try')}
+        subtitle={t('settings.adhan.tryHint')}
+        trailing={<IconTile icon={Play} isFilled size={44} />}
+        onPress={alerts.tryAdhan}
+        testID="try-adhan"
+      />
+    </CardGroup>
+  );
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { useRecoilValue } from 'recoil';
+import { CardGroup } from '../../../components/ui/CardGroup';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Stepper } from '../../../components/ui/Stepper';
+import { HIJRI_OFFSET_RANGE } from '../../../settings/settings';
+import { scheduleAtom } from '../../../state/atoms';
+import { useFormatter } from '../../../state/LocaleProvider';
+import { hijriTodaySelector } from '../../../state/settingsSelectors';
+import { DeviceNoticeBanner } from '../DeviceNoticeBanner';
+import { MonthLengthGroup } from '../hijri/MonthLengthGroup';
+import { UpcomingEvents } from '../hijri/UpcomingEvents';
+import { SkyHeader } from '../SkyHeader';
+import { useSettings } from '../useSettings';
+
+function OffsetRow() {
+  const { t } = useTranslation();
+  const [{ hijriOffset: offset }, updateSettings] = useSettings();
+  const title = t('settings.hijri.offset');
+  const offsetText =
+    offset === 0
+      ? t('settings.hijri.noOffset')
+      : t('settings.hijri.offsetDays', {
+          sign: offset > 0 ? '+' : '−',
+          count: Math.abs(offset),
+        });
+  return (
+    <ListRow
+      title={title}
+      subtitle={t('settings.hijri.offsetHint')}
+      accessory={
+        <Stepper
+          label={title}
+          value={offset}
+          valueText={offsetText}
+          range={HIJRI_OFFSET_RANGE}
+          onChange={hijriOffset => updateSettings({ hijriOffset })}
+          testID="hijri-offset"
+        />
+      }
+    />
+  );
+}
+
+export function HijriPage() {
+  const { t } = useTranslation();
+  const { formatDate, formatHijriDate } = useFormatter();
+  const { date } = useRecoilValue(scheduleAtom);
+  const today = useRecoilValue(hijriTodaySelector);
+  if (!today) {
+    return <DeviceNoticeBanner notice="WRONG_DATE" />;
+  }
+  const dateText = formatDate(date, { weekday: 'long' });
+  const isAfterMaghrib = today.date > date;
+  return (
+    <>
+      <CardGroup>
+        <SkyHeader
+          title={formatHijriDate(today)}
+          subtitle={
+            isAfterMaghrib
+              ? t('settings.hijri.eveningOf', { date: dateText })
+              : dateText
+          }
+          testID="hijri-today"
+        />
+        <OffsetRow />
+      </CardGroup>
+      <MonthLengthGroup today={today} />
+      <UpcomingEvents fromDate={today.date} />
+    </>
+  );
+}
