@@ -1,12 +1,6 @@
 /** Builds both release bundles, compiles them with hermesc, and checks what they contain. */
-import { execFileSync } from 'node:child_process';
-import {
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-} from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import {
   CHIMES_DIRECTORY,
@@ -16,6 +10,7 @@ import {
   readManifest,
 } from './audio/manifest';
 import { findBundleErrors, formatMegabytes } from './bundleRules';
+import { listFiles } from './listFiles';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 const HERMESC_BINARIES: Partial<Record<NodeJS.Platform, string>> = {
@@ -31,6 +26,16 @@ interface BundlePaths {
   assets: string;
 }
 
+function runOrExit(command: string, commandArguments: string[]): void {
+  const { status, error } = spawnSync(command, commandArguments, {
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  if (status !== 0) {
+    console.error(error?.message ?? `${command} exited with status ${status}.`);
+    process.exit(1);
+  }
+}
+
 function buildBundle(platform: string): BundlePaths {
   const directory = path.join(OUTPUT_DIRECTORY, platform);
   const paths = {
@@ -43,7 +48,7 @@ function buildBundle(platform: string): BundlePaths {
   mkdirSync(paths.assets, { recursive: true });
 
   // Gradle and Xcode also leave minification to hermesc.
-  execFileSync(process.execPath, [
+  runOrExit(process.execPath, [
     'node_modules/react-native/cli.js',
     'bundle',
     `--platform=${platform}`,
@@ -54,7 +59,7 @@ function buildBundle(platform: string): BundlePaths {
     `--sourcemap-output=${paths.sourceMap}`,
     `--assets-dest=${paths.assets}`,
   ]);
-  execFileSync(
+  runOrExit(
     `node_modules/hermes-compiler/hermesc/${HERMESC_BINARIES[process.platform]}`,
     [
       '-emit-binary',
@@ -67,12 +72,6 @@ function buildBundle(platform: string): BundlePaths {
     ],
   );
   return paths;
-}
-
-function listFiles(directory: string): string[] {
-  return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter(entry => entry.isFile())
-    .map(entry => path.join(entry.parentPath, entry.name));
 }
 
 function readSourcePaths(sourceMapPath: string): string[] {

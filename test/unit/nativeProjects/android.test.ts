@@ -1,13 +1,12 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { difference } from 'lodash-es';
+import { listFiles } from '../../../scripts/listFiles';
 import { LANGUAGES, readText, readXml } from './projectFiles';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const MANIFEST_PATH = `${MAIN_DIRECTORY}/AndroidManifest.xml`;
-const RESOURCE_PATHS = readdirSync(`${MAIN_DIRECTORY}/res`, { recursive: true })
-  .filter(path.extname)
-  .map(filePath => `${MAIN_DIRECTORY}/res/${filePath}`);
+const RESOURCE_PATHS = listFiles(`${MAIN_DIRECTORY}/res`);
 
 const [manifest] = readXml(MANIFEST_PATH).manifest;
 const [application] = manifest.application;
