@@ -45,14 +45,14 @@ export const ALERT_SCENARIOS: Scenarios = {
     },
   },
   'iqamah-alert': { now: '2027-01-12T12:50:08Z', mosque },
-  'clock-ramadan-alert-10': { now: '2027-02-20T17:19:08Z', mosque },
-  'clock-ramadan-alert': { now: '2027-02-20T17:24:08Z', mosque },
-  'clock-ramadan-alert-1': { now: '2027-02-20T17:28:08Z', mosque },
+  'clock-ramadan-alert-10': { now: '2027-02-20T17:20:08Z', mosque },
+  'clock-ramadan-alert': { now: '2027-02-20T17:25:08Z', mosque },
+  'clock-ramadan-alert-1': { now: '2027-02-20T17:29:08Z', mosque },
   'clock-suhoor-alert-10': { now: '2027-02-20T05:10:08Z' },
   'clock-suhoor-alert-5': { now: '2027-02-20T05:15:08Z' },
   'clock-suhoor-alert-1': { now: '2027-02-20T05:19:08Z' },
   'ramadan-alert-over-screen': {
-    now: '2027-02-20T17:24:08Z',
+    now: '2027-02-20T17:25:08Z',
     routes: [{ name: 'Timetable' }],
   },
 };

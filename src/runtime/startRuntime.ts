@@ -37,8 +37,10 @@ export async function startRuntime(services: AppServices) {
     audio.stopAll();
     alerts.dismissAdhan();
     alerts.dismissIqamah();
+    // Clearing the stores opens onboarding, so the steps that can reject come first.
+    await voices.removeAllVoices();
+    await notifications.cancelAll();
     await core.persistence.clearAll();
-    await Promise.all([voices.removeAllVoices(), notifications.cancelAll()]);
   }
 
   return {

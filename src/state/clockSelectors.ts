@@ -83,5 +83,8 @@ export const clockFooterSelector = createSelector('clockFooter', get => {
   if (get(deviceNoticeAtom)) {
     return 'NOTICE';
   }
-  return get(activeAnnouncementsSelector).length > 0 ? 'TICKER' : 'NONE';
+  const hasTicker =
+    !get(settingsAtom).largeTextOn &&
+    get(activeAnnouncementsSelector).length > 0;
+  return hasTicker ? 'TICKER' : 'NONE';
 });

@@ -1,4 +1,5 @@
 import { selector, type GetRecoilValue } from 'recoil';
+import { getPlaceName } from '../location/place';
 import { listActiveAnnouncements } from '../mosque/announcements';
 import {
   getCurrentHijriDay,
@@ -55,12 +56,9 @@ export const colorSchemeSelector = createSelector('colorScheme', get =>
   ),
 );
 
-export const placeNameSelector = createSelector('placeName', get => {
-  const { placeName, placeNameArabic } = get(settingsAtom);
-  return get(localeAtom).direction === 'rtl'
-    ? (placeNameArabic ?? placeName)
-    : placeName;
-});
+export const placeNameSelector = createSelector('placeName', get =>
+  getPlaceName(get(settingsAtom), get(localeAtom).language),
+);
 
 export const activeAnnouncementsSelector = createSelector(
   'activeAnnouncements',

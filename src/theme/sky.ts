@@ -12,7 +12,8 @@ import { SKY_FOREGROUND } from './tokens';
 const MIDDLE_STOP_OFFSET = 0.62;
 /** Below this fraction of the sky's height, text needs a scrim. */
 export const SKY_TEXT_LIMIT = 0.85;
-const MIN_STOP_CONTRAST = 4.6;
+/** Above WCAG's 4.5, to leave a margin for the sun's halo. */
+const MIN_STOP_CONTRAST = 4.85;
 
 /** A period opens on an even mix of its `start` phases, holds `main`, and blends into the next. */
 const PERIOD_PHASES: Record<
@@ -66,7 +67,7 @@ export function getSkyStops([top, middle, bottom]: SkyColors) {
     (SKY_TEXT_LIMIT - MIDDLE_STOP_OFFSET) / (1 - MIDDLE_STOP_OFFSET);
   return [
     { offset: 0, color: top },
-    { offset: MIDDLE_STOP_OFFSET, color: middle },
+    { offset: MIDDLE_STOP_OFFSET, color: darkenForText(middle) },
     {
       offset: SKY_TEXT_LIMIT,
       color: darkenForText(mixColors(middle, bottom, limitFraction)),
@@ -75,11 +76,15 @@ export function getSkyStops([top, middle, bottom]: SkyColors) {
   ];
 }
 
-/**
- * Where to draw the sun between Fajr and Isha. `progress` runs from 0 at Sunrise to 1 at
- * Maghrib. `elevation` is 1 at midday, 0 at Sunrise and Maghrib, and -1 at Fajr and Isha.
- */
-export function getSunArc(period: PrayerPeriod, now: number) {
+export interface SunArc {
+  /** From 0 at Sunrise to 1 at Maghrib. */
+  progress: number;
+  /** 1 at midday, 0 at Sunrise and Maghrib, and -1 at Fajr and Isha. */
+  elevation: number;
+}
+
+/** Where the sun is during a `period` between Fajr and Isha. */
+export function getSunArc(period: PrayerPeriod, now: number): SunArc {
   const { prayer, day } = period.previous;
   if (prayer === 'Fajr') {
     return { progress: 0, elevation: getPeriodProgress(period, now) - 1 };

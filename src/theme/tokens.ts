@@ -48,8 +48,19 @@ export const SKY_FOREGROUND = {
 } as const;
 
 /** Chips and the inside of the ring darken the sky by this much. */
-export const SKY_SCRIM_OPACITY = 0.3;
+export const SKY_SCRIM_OPACITY = 0.35;
 export const RING_SCRIM_OPACITY = 0.2;
 
 /** The native launch screens' background, which stays until the first screen is ready. */
 export const LAUNCH_COLOR = '#070C24';
+
+export const SUN_HALO_OPACITY = 0.36;
+export const HORIZON_GLOW_OPACITY = 0.4;
+/** A halo's radius, in radii of the sun or the moon. */
+export const HALO_SCALE = 4;
+export const HALO_FALLOFF = [
+  { offset: 1 / HALO_SCALE, strength: 1 },
+  { offset: 0.4, strength: 0.45 },
+  { offset: 0.62, strength: 0.1 },
+  { offset: 1, strength: 0 },
+];

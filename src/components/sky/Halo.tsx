@@ -1,17 +1,11 @@
 import { useId, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { HALO_FALLOFF, HALO_SCALE } from '../../theme/tokens';
 
 /** The radius of the body in the SVG's own units. Its centre is the origin. */
 export const BODY_RADIUS = 100;
-const HALO_SCALE = 4;
 const HALO_RADIUS = BODY_RADIUS * HALO_SCALE;
-const HALO_FALLOFF = [
-  { offset: 1 / HALO_SCALE, strength: 1 },
-  { offset: 0.4, strength: 0.45 },
-  { offset: 0.62, strength: 0.12 },
-  { offset: 1, strength: 0 },
-];
 
 /** `x` is measured from the parent's start edge, so it mirrors in a right-to-left layout. */
 export interface BodyPosition {

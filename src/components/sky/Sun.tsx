@@ -1,6 +1,6 @@
 import { Circle } from 'react-native-svg';
 import { mixColors } from '../../theme/color';
-import { SKY_FOREGROUND } from '../../theme/tokens';
+import { SKY_FOREGROUND, SUN_HALO_OPACITY } from '../../theme/tokens';
 import { BODY_RADIUS, Halo, type BodyPosition } from './Halo';
 
 interface SunProps extends BodyPosition {
@@ -11,7 +11,7 @@ interface SunProps extends BodyPosition {
 export function Sun({ elevation, ...position }: SunProps) {
   const color = mixColors(SKY_FOREGROUND.lowSun, SKY_FOREGROUND.sun, elevation);
   return (
-    <Halo {...position} color={color} opacity={0.36} testID="sun">
+    <Halo {...position} color={color} opacity={SUN_HALO_OPACITY} testID="sun">
       <Circle r={BODY_RADIUS} fill={color} />
     </Halo>
   );

@@ -23,7 +23,7 @@ export interface AppTextProps extends TextProps {
   /** A font size fitted to the window. It replaces the variant's, and ignores the font scale. */
   size?: number;
   isTabular?: boolean;
-  /** A line height for digits, which have no ascenders or descenders. */
+  /** One line of digits, which need no room for ascenders or descenders. */
   isTight?: boolean;
   isCentered?: boolean;
   /** Text from a mosque or a file name, which runs in its own direction. */
@@ -33,7 +33,6 @@ export interface AppTextProps extends TextProps {
 }
 
 const LARGE_FONT_SIZE = 26;
-const TIGHT_LINE_HEIGHT = 1.08;
 
 export function getToneColor({ colors }: Theme, tone: Tone): string {
   if (tone === 'sky') {
@@ -42,9 +41,18 @@ export function getToneColor({ colors }: Theme, tone: Tone): string {
   return tone === 'gold' ? SKY_FOREGROUND.gold : colors[tone];
 }
 
-function getLineHeight(text: string, fontSize: number): number {
-  const latinRatio = fontSize >= LARGE_FONT_SIZE ? 1.22 : 1.38;
-  return Math.round(fontSize * (hasArabicScript(text) ? 1.5 : latinRatio));
+function getLineHeightRatio(
+  text: string,
+  fontSize: number,
+  isTight = false,
+): number {
+  if (hasArabicScript(text)) {
+    return isTight ? 1.18 : 1.5;
+  }
+  if (isTight) {
+    return 1.08;
+  }
+  return fontSize >= LARGE_FONT_SIZE ? 1.22 : 1.38;
 }
 
 /** Large Latin text is set tighter. Letter spacing would break the joins between Arabic letters. */
@@ -81,10 +89,12 @@ export function AppText({
     letterSpacing: getLetterSpacing(text, fontSize),
     color: getToneColor(theme, tone),
   };
+  const lineHeight = Math.round(
+    fontSize * getLineHeightRatio(text, fontSize, isTight),
+  );
   const paragraphStyle: TextStyle = {
-    lineHeight: isTight
-      ? Math.round(fontSize * TIGHT_LINE_HEIGHT)
-      : getLineHeight(text, fontSize),
+    lineHeight,
+    height: isTight ? lineHeight : undefined,
     textAlign: isCentered ? 'center' : undefined,
     // Android aligns text by `direction`, and iOS by `writingDirection`.
     direction,

@@ -4,8 +4,10 @@ import { useRecoilValue } from 'recoil';
 import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
 import { activeAnnouncementsSelector } from '../../state/selectors';
+import { useReducedMotion } from '../../theme/motion';
 import { createThemedStyles } from '../../theme/ThemeProvider';
-import { TickerText } from './TickerText';
+import { PagedLine } from './PagedLine';
+import { ScrollingLine } from './ScrollingLine';
 import { useClockLayout } from './useClockLayout';
 
 export function AnnouncementTicker() {
@@ -15,6 +17,7 @@ export function AnnouncementTicker() {
   const texts = useRecoilValue(activeAnnouncementsSelector).map(({ text }) =>
     text.replace(/\s+/g, ' '),
   );
+  const TickerLine = useReducedMotion() ? PagedLine : ScrollingLine;
   const fontSize = 25 * labelScale;
   return (
     <Touchable
@@ -31,7 +34,7 @@ export function AnnouncementTicker() {
       testID="announcement-ticker"
     >
       <Icon glyph={Megaphone} size={fontSize} tone="accent" isDirectional />
-      <TickerText texts={texts} fontSize={fontSize} />
+      <TickerLine texts={texts} fontSize={fontSize} />
     </Touchable>
   );
 }

@@ -11,11 +11,18 @@ import { useClockLayout } from './useClockLayout';
 export function FullSky({ children }: PropsWithChildren) {
   const { width, height } = useSafeAreaFrame();
   const { topBar } = useClockLayout();
+  // Text reaches the lower edge here, so the bright horizon is left out.
+  const [top, middle] = useSkyColors();
   return (
     <View style={styles.sky}>
-      <SkyGradient colors={useSkyColors()} width={width} height={height} />
+      <SkyGradient colors={[top, top, middle]} width={width} height={height} />
       <View style={[StyleSheet.absoluteFill, useBurnInOffset()]}>
-        <View style={[styles.content, { paddingHorizontal: topBar.x }]}>
+        <View
+          style={[
+            styles.content,
+            { paddingHorizontal: topBar.x, paddingTop: topBar.height / 2 },
+          ]}
+        >
           {children}
         </View>
         <TopBar />

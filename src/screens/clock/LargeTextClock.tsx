@@ -6,16 +6,18 @@ import { FitToWidth } from '../../components/ui/FitToWidth';
 import type { PrayerPeriod } from '../../prayer/timeline';
 import { CurrentTime, HijriDate } from './ClockTexts';
 import { FullSky } from './FullSky';
+import { useClockLayout } from './useClockLayout';
 import { useNextPrayerText } from './useNextPrayerText';
 
 /** For weak eyesight: the time, the next prayer and the hijri date, each as large as fits. */
 export function LargeTextClock({ period }: { period: PrayerPeriod }) {
   const { width, height } = useSafeAreaFrame();
   const { heading, accessibilityLabel } = useNextPrayerText(period.next);
-  const shortSide = Math.min(width, height);
+  const { topBar, footerHeight } = useClockLayout();
+  const shortSide = Math.min(width, height - topBar.height - footerHeight);
   return (
     <FullSky>
-      <CurrentTime size={0.46 * shortSide} />
+      <CurrentTime size={0.5 * shortSide} />
       <FitToWidth>
         <View
           accessible
@@ -26,17 +28,17 @@ export function LargeTextClock({ period }: { period: PrayerPeriod }) {
           ]}
           testID="large-countdown"
         >
-          <AppText size={0.15 * shortSide} weight="SemiBold" tone="sky">
+          <AppText size={0.16 * shortSide} weight="SemiBold" tone="sky">
             {heading}
           </AppText>
           <Countdown
             targetTime={period.next.time}
-            size={0.22 * shortSide}
+            size={0.23 * shortSide}
             tone="sky"
           />
         </View>
       </FitToWidth>
-      <HijriDate size={0.115 * shortSide} />
+      <HijriDate size={0.12 * shortSide} />
     </FullSky>
   );
 }

@@ -1,4 +1,5 @@
 import { useRecoilValue } from 'recoil';
+import { HorizonGlow } from '../../components/sky/HorizonGlow';
 import { Moon } from '../../components/sky/Moon';
 import { SkyGradient } from '../../components/sky/SkyGradient';
 import {
@@ -11,10 +12,10 @@ import { useSkyColors } from '../../components/sky/useSkyColors';
 import { getPeriodProgress, type PrayerPeriod } from '../../prayer/timeline';
 import { minuteAtom } from '../../state/atoms';
 import { getSunArc } from '../../theme/sky';
+import { positionSun } from './clockLayout';
 import { useClockLayout } from './useClockLayout';
 import { useIsClockVisible } from './useIsClockVisible';
 
-const SUN_RADIUS = 26;
 const MOON_RADIUS = 36;
 
 interface LivingSkyProps {
@@ -48,19 +49,15 @@ function NightSky({ period, textAreas }: LivingSkyProps) {
 }
 
 function DaySky({ period }: Pick<LivingSkyProps, 'period'>) {
-  const { orbit, scale } = useClockLayout();
-  const { progress, elevation } = getSunArc(period, useRecoilValue(minuteAtom));
-  const radius = SUN_RADIUS * scale;
-  // In twilight the sun is just below the horizon, and only its halo shows.
-  const heightAboveHorizon =
-    elevation * (elevation < 0 ? 3 * radius : orbit.height + radius) - radius;
+  const { sky, orbit, scale } = useClockLayout();
+  const arc = getSunArc(period, useRecoilValue(minuteAtom));
   return (
-    <Sun
-      x={orbit.x + progress * orbit.width}
-      y={orbit.y + orbit.height - heightAboveHorizon}
-      radius={radius}
-      elevation={Math.max(0, elevation)}
-    />
+    <>
+      <HorizonGlow strength={1 - Math.abs(arc.elevation)} {...sky} />
+      {arc.elevation > 0 && (
+        <Sun elevation={arc.elevation} {...positionSun(orbit, scale, arc)} />
+      )}
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'lodash-es';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, type Tone } from '../../components/ui/AppText';
 import { FitToWidth } from '../../components/ui/FitToWidth';
 import { Touchable } from '../../components/ui/Touchable';
@@ -68,32 +68,20 @@ export function PrayerCell({
     >
       <FitToWidth>
         <AppText size={28 * scale} weight="SemiBold" tone={tone}>
-          {name}
+          {cell.isEstimated ? `${name} ≈` : name}
         </AppText>
       </FitToWidth>
       <FitToWidth>
-        <View style={styles.time}>
-          {cell.isEstimated && (
-            <AppText
-              size={30 * scale}
-              weight="SemiBold"
-              tone={tone}
-              testID={`estimated-${cell.prayer}`}
-            >
-              ≈
-            </AppText>
-          )}
-          <AppText
-            size={60 * scale}
-            weight="Bold"
-            tone={tone}
-            isTabular
-            isTight
-            testID={`prayer-time-${cell.prayer}`}
-          >
-            {formatTimeParts(cell.time).digits}
-          </AppText>
-        </View>
+        <AppText
+          size={60 * scale}
+          weight="Bold"
+          tone={tone}
+          isTabular
+          isTight
+          testID={`prayer-time-${cell.prayer}`}
+        >
+          {formatTimeParts(cell.time).digits}
+        </AppText>
       </FitToWidth>
       {hasIqamah && <IqamahLine cell={cell} scale={scale} tone={tone} />}
     </Touchable>
@@ -102,5 +90,4 @@ export function PrayerCell({
 
 const styles = StyleSheet.create({
   cell: { alignItems: 'center', justifyContent: 'center' },
-  time: { flexDirection: 'row', alignItems: 'center' },
 });

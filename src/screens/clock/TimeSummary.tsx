@@ -1,6 +1,5 @@
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useRecoilValue } from 'recoil';
-import { SkyChip } from '../../components/SkyChip';
 import { AppText } from '../../components/ui/AppText';
 import { FitToWidth } from '../../components/ui/FitToWidth';
 import { scheduleAtom } from '../../state/atoms';
@@ -8,34 +7,18 @@ import { useFormatter } from '../../state/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CurrentTime, HijriDate } from './ClockTexts';
 import { toAbsoluteStyle } from './clockLayout';
+import { StatusChips } from './StatusChips';
 import { useClockLayout } from './useClockLayout';
 import { useStatusChips } from './useStatusChips';
 
-const MAX_FULL_SIZE_CHIP_COUNT = 2;
-
-function StatusChips() {
-  const { scale, isStacked } = useClockLayout();
-  const chips = useStatusChips();
-  const fontSize = Math.max(
-    12,
-    (chips.length > MAX_FULL_SIZE_CHIP_COUNT ? 21 : 25) * scale,
-  );
-  if (chips.length === 0) {
-    return null;
+/** By chip count: more chips make the time, the dates and the chips smaller. */
+function getDensity(chipCount: number) {
+  if (chipCount <= 2) {
+    return { textScale: 1, chipSize: 25 };
   }
-  return (
-    <View
-      style={[
-        styles.chips,
-        isStacked && styles.centered,
-        { gap: 10 * scale, marginTop: 16 * scale },
-      ]}
-    >
-      {chips.map(chip => (
-        <SkyChip key={chip.testID} fontSize={fontSize} {...chip} />
-      ))}
-    </View>
-  );
+  return chipCount <= 4
+    ? { textScale: 0.94, chipSize: 22 }
+    : { textScale: 0.84, chipSize: 20 };
 }
 
 interface TimeSummaryProps {
@@ -44,7 +27,7 @@ interface TimeSummaryProps {
   onContentLayout(event: LayoutChangeEvent): void;
 }
 
-/** The time, both dates and the status chips. Many chips scale the whole block down to fit. */
+/** The time, both dates and the status chips. The block scales down if it is too tall. */
 export function TimeSummary({
   contentHeight,
   onContentLayout,
@@ -58,12 +41,15 @@ export function TimeSummary({
     transform: [{ scale: Math.min(1, summary.height / contentHeight) }],
   };
   const align = isStacked ? 'center' : 'start';
-  const dateSize = (38 * (scale + labelScale)) / 2;
+  const chips = useStatusChips();
+  const { textScale, chipSize } = getDensity(chips.length);
+  const smallTextScale = (scale + labelScale) / 2;
+  const dateSize = 38 * textScale * smallTextScale;
 
   return (
     <View style={[toAbsoluteStyle(summary), styles.centered]}>
       <View onLayout={onContentLayout} style={fitStyle}>
-        <CurrentTime size={216 * scale} align={align} />
+        <CurrentTime size={216 * textScale * scale} align={align} />
         <FitToWidth align={align}>
           <AppText
             size={dateSize}
@@ -75,7 +61,9 @@ export function TimeSummary({
           </AppText>
         </FitToWidth>
         <HijriDate size={dateSize} align={align} />
-        <StatusChips />
+        {chips.length > 0 && (
+          <StatusChips chips={chips} fontSize={chipSize * smallTextScale} />
+        )}
       </View>
     </View>
   );
@@ -83,5 +71,4 @@ export function TimeSummary({
 
 const styles = StyleSheet.create({
   centered: { justifyContent: 'center' },
-  chips: { flexDirection: 'row', flexWrap: 'wrap' },
 });

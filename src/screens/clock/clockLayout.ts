@@ -1,7 +1,9 @@
 // Lengths in this directory are design units: points on a 1280×800 tablet, multiplied by a scale.
 import type { EdgeInsets } from 'react-native-safe-area-context';
+import type { BodyPosition } from '../../components/sky/Halo';
 import type { Rectangle } from '../../components/sky/starField';
 import type { Size } from '../../components/ui/useMeasuredSize';
+import type { SunArc } from '../../theme/sky';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 
 const DESIGN_LONG_SIDE = 1280;
@@ -48,27 +50,27 @@ function arrangeSideBySide(
   const ringTop = top - 4 * scale;
   const ringSize = Math.min(
     1.08 * RING_SIZE * scale,
-    sky.height - ringTop - 24 * scale,
+    sky.height - ringTop - 32 * scale,
   );
   const ringX = sky.width - topBar.x - 16 * scale - ringSize;
-  const orbitX = ringX - 92 * scale;
+  const orbitX = ringX - 78 * scale;
   return {
     summary: {
       x: topBar.x,
       y: top,
-      width: orbitX - 44 * scale - topBar.x,
-      height: sky.height - top - 16 * scale,
+      width: orbitX - 72 * scale - topBar.x,
+      height: sky.height - top - 24 * scale,
     },
     ring: {
       x: ringX,
-      y: ringTop + 0.3 * (sky.height - ringTop - ringSize),
+      y: ringTop + 0.25 * (sky.height - ringTop - ringSize),
       width: ringSize,
       height: ringSize,
     },
     orbit: {
       x: orbitX,
       y: top + 52 * scale,
-      width: 56 * scale,
+      width: 42 * scale,
       height: sky.height - top - 52 * scale,
     },
   };
@@ -185,4 +187,18 @@ export function listTextAreas(
     cropToHeight(summary, summaryHeight),
     cropToHeight(ring, 0.55 * ring.height),
   ];
+}
+
+/** At elevation 0 the sun's upper edge touches the horizon, as at a real sunrise or sunset. */
+export function positionSun(
+  orbit: Rectangle,
+  scale: number,
+  { progress, elevation }: SunArc,
+): BodyPosition {
+  const radius = 26 * scale;
+  return {
+    x: orbit.x + progress * orbit.width,
+    y: orbit.y + (1 - elevation) * (orbit.height + radius),
+    radius,
+  };
 }

@@ -5,17 +5,17 @@ import { Calligraphy } from './Calligraphy';
 
 const HADITH_NUMBER = 614;
 const DUA_ARABIC =
-  'اللَّهُمَّ رَبَّ هَذِهِ الدَّعْوَةِ التَّامَّةِ، وَالصَّلَاةِ الْقَائِمَةِ، آتِ مُحَمَّدًا الْوَسِيلَةَ وَالْفَضِيلَةَ، وَابْعَثْهُ مَقَامًا مَحْمُودًا الَّذِي وَعَدْتَهُ';
+  'اللَّهُمَّ رَبَّ هَذِهِ الدَّعْوَةِ التَّامَّةِ، وَالصَّلَاةِ الْقَائِمَةِ،\nآتِ مُحَمَّدًا الْوَسِيلَةَ وَالْفَضِيلَةَ، وَابْعَثْهُ مَقَامًا مَحْمُودًا الَّذِي وَعَدْتَهُ';
 
 /** The dua after the adhan, as in Sahih al-Bukhari 614. */
 export function DuaText({ scale }: { scale: number }) {
   const { t } = useTranslation();
   return (
-    <View style={{ maxWidth: 1120 * scale, gap: 22 * scale }} testID="dua-text">
-      <Calligraphy size={66 * scale} tone="sky">
+    <View style={{ maxWidth: 1180 * scale, gap: 22 * scale }} testID="dua-text">
+      <Calligraphy size={60 * scale} tone="sky">
         {DUA_ARABIC}
       </Calligraphy>
-      <AppText size={30 * scale} tone="sky" isCentered>
+      <AppText size={32 * scale} tone="sky" isCentered>
         {t('alerts.duaMeaning')}
       </AppText>
       <AppText size={24 * scale} weight="SemiBold" tone="sky" isCentered>

@@ -1,37 +1,30 @@
 import { Fragment, useMemo } from 'react';
 import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
+import { UNBOUNDED_MARGIN } from '../../components/ui/FitToWidth';
 import { useMeasuredSize } from '../../components/ui/useMeasuredSize';
-import { useTickValue } from '../../state/runtimeContext';
 import { detectDirection } from '../../theme/fonts';
-import { useCycleProgress, useReducedMotion } from '../../theme/motion';
+import { useCycleProgress } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SECOND_MS } from '../../time/durations';
-import { UNBOUNDED_MARGIN } from '../../components/ui/FitToWidth';
+import { EdgeFade } from './EdgeFade';
 import { useIsClockVisible } from './useIsClockVisible';
 
 /** About seven characters a second. */
 const SPEED_EM_PER_SECOND = 3.4;
 const SEPARATOR_WIDTH_EM = 3;
-const PAGE_DURATION_MS = 8 * SECOND_MS;
-/** Pages overlap, so that a word cut at the edge of one is whole on the next. */
-const PAGE_ADVANCE_FRACTION = 0.8;
 
-interface TickerTextProps {
+export interface TickerLineProps {
   texts: string[];
   fontSize: number;
-}
-
-interface SequenceProps extends TickerTextProps, ViewProps {
-  isLastSeparatorShown: boolean;
 }
 
 function Sequence({
   texts,
   fontSize,
-  isLastSeparatorShown,
+  isLooping,
   ...viewProps
-}: SequenceProps) {
+}: TickerLineProps & ViewProps & { isLooping: boolean }) {
   const { colors } = useTheme();
   const size = 0.4 * fontSize;
   const separatorStyle = {
@@ -50,7 +43,7 @@ function Sequence({
             style={[
               styles.separator,
               separatorStyle,
-              (isLastSeparatorShown || index < texts.length - 1) && {
+              (isLooping || index < texts.length - 1) && {
                 backgroundColor: colors.outline,
               },
             ]}
@@ -61,52 +54,36 @@ function Sequence({
   );
 }
 
-/** One line of announcements. It stands still if it fits; otherwise it scrolls, or pages under reduced motion. */
-export function TickerText({ texts, fontSize }: TickerTextProps) {
+/** The texts on one line, which stands still if it fits and otherwise scrolls in a loop. */
+export function ScrollingLine({ texts, fontSize }: TickerLineProps) {
   const [viewport, measureViewport] = useMeasuredSize();
   const [sequence, measureSequence] = useMeasuredSize();
-  const isMotionReduced = useReducedMotion();
-  const isVisible = useIsClockVisible();
+  const isClockVisible = useIsClockVisible();
   const layoutDirection = useTheme().direction;
-
   const sequenceWidth = sequence?.width ?? 0;
-  const viewportWidth = viewport?.width ?? 0;
-  const overflowWidth =
-    sequenceWidth - SEPARATOR_WIDTH_EM * fontSize - viewportWidth;
-  const isMoving = viewportWidth > 0 && overflowWidth > 0;
-  const isScrolling = isMoving && !isMotionReduced;
+  const isLooping =
+    viewport !== null &&
+    sequenceWidth - SEPARATOR_WIDTH_EM * fontSize > viewport.width;
 
   // The line moves in the reading direction of its own text, whatever the interface's language.
-  const direction = isMoving
+  const direction = isLooping
     ? detectDirection(texts.join(' '))
     : layoutDirection;
-  const sign = direction === 'rtl' ? 1 : -1;
-  const isReversed = direction !== layoutDirection;
-
+  const loopDistance = direction === 'rtl' ? sequenceWidth : -sequenceWidth;
+  const loopDurationMs =
+    (sequenceWidth / (SPEED_EM_PER_SECOND * fontSize)) * SECOND_MS;
   const progress = useCycleProgress(
-    (sequenceWidth / (SPEED_EM_PER_SECOND * fontSize)) * SECOND_MS,
-    isScrolling && isVisible,
+    loopDurationMs,
+    isLooping && isClockVisible,
   );
-  const scrollOffset = useMemo(
-    () => Animated.multiply(progress, sign * sequenceWidth),
-    [progress, sign, sequenceWidth],
-  );
-  const pageWidth = PAGE_ADVANCE_FRACTION * viewportWidth;
-  const pageIndex = useTickValue(now =>
-    isMoving && isMotionReduced
-      ? Math.floor(now / PAGE_DURATION_MS) %
-        (Math.ceil(overflowWidth / pageWidth) + 1)
-      : 0,
+  const translateX = useMemo(
+    () => Animated.multiply(progress, loopDistance),
+    [progress, loopDistance],
   );
 
-  const translateX = isScrolling ? scrollOffset : sign * pageIndex * pageWidth;
+  const isReversed = direction !== layoutDirection;
   const rowStyle = isReversed ? styles.reversedRow : styles.row;
-  const sequenceProps = {
-    texts,
-    fontSize,
-    isLastSeparatorShown: isScrolling,
-    style: rowStyle,
-  };
+  const sequenceProps = { texts, fontSize, isLooping, style: rowStyle };
   return (
     <View
       onLayout={measureViewport}
@@ -126,8 +103,9 @@ export function TickerText({ texts, fontSize }: TickerTextProps) {
           onLayout={measureSequence}
           testID="ticker-sequence"
         />
-        {isScrolling && <Sequence {...sequenceProps} aria-hidden />}
+        {isLooping && <Sequence {...sequenceProps} aria-hidden />}
       </Animated.View>
+      {isLooping && <EdgeFade fadeWidth={fontSize} {...viewport} />}
     </View>
   );
 }
