@@ -35,25 +35,21 @@ export function createPersistentStore<T extends object>(
   let changesBeforeRead: Partial<T> | null = {};
   let pendingOperation: 'WRITE' | 'REMOVE' | null = null;
 
-  async function readRecord(): Promise<T> {
-    for (const storageKey of storageKeys) {
-      const text = await storage.getItem(storageKey);
-      const record = text === null ? null : parseRecord(definition, text);
-      if (record) {
-        return record;
-      }
-    }
-    return defaultValue;
+  async function readCopy(storageKey: string): Promise<T | null> {
+    const text = await storage.getItem(storageKey);
+    return text === null ? null : parseRecord(definition, text);
   }
 
   async function loadRecord() {
-    const record = await readRecord();
+    const copies = await Promise.all(storageKeys.map(readCopy));
+    const record = copies.find(copy => copy !== null);
+    const needsRepair = record !== undefined && copies.includes(null);
     const changes = changesBeforeRead;
     // Null when `clear` ran during the read.
     if (changes) {
       changesBeforeRead = null;
-      pendingOperation = isEmpty(changes) ? null : 'WRITE';
-      value.set({ ...record, ...changes });
+      pendingOperation = needsRepair || !isEmpty(changes) ? 'WRITE' : null;
+      value.set({ ...(record ?? defaultValue), ...changes });
     }
   }
 
