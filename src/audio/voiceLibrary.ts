@@ -58,8 +58,8 @@ export interface VoiceLibrary {
   listVoices(kind: VoiceKind): VoiceOption[];
   /** Returns null unless `voiceId` is an available voice of this `kind`. */
   findClip(voiceId: string, kind: VoiceKind): AudioClip | null;
-  /** Also accepts CHIME_VOICE_ID. */
-  previewVoice(voiceId: string): void;
+  /** Also accepts CHIME_VOICE_ID. Calls `onFailure` if the voice is missing or cannot play. */
+  previewVoice(voiceId: string, onFailure?: () => void): void;
   /** Changes nothing unless the status is IMPORTED. Never rejects. */
   importVoice(kind: VoiceKind): Promise<ImportResult>;
   /** Each preference that used the imported voice returns to its default. */
@@ -145,19 +145,25 @@ export async function startVoiceLibrary(
       const voice = findAvailableVoice(voiceId);
       return voice?.kind === kind ? voice.clip : null;
     },
-    previewVoice(voiceId) {
+    previewVoice(voiceId, onFailure) {
       const voice = findAvailableVoice(voiceId);
       const clip =
         voiceId === CHIME_VOICE_ID ? getChimeClip(voiceId) : voice?.clip;
-      if (clip) {
-        audio.playSound({
-          kind: 'PREVIEW',
-          clips: [clip],
-          voiceId,
-          getVolume: settings =>
-            getVoiceVolume(voice?.kind ?? 'ADHAN', settings),
-        });
+      if (!clip) {
+        onFailure?.();
+        return;
       }
+      audio.playSound({
+        kind: 'PREVIEW',
+        clips: [clip],
+        voiceId,
+        getVolume: settings => getVoiceVolume(voice?.kind ?? 'ADHAN', settings),
+        onEnd(outcome) {
+          if (outcome === 'FAILED') {
+            onFailure?.();
+          }
+        },
+      });
     },
     async importVoice(kind) {
       const result = await importAudioFile(audioFiles, audio);

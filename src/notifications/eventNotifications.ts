@@ -110,8 +110,8 @@ export async function startEventNotifications(
     requestPermission: permission.requestPermission,
     cancelAll: () =>
       enqueueTask(async () => {
-        await scheduled.clear();
         await notifier.cancelAll();
+        await scheduled.clear();
       }),
   };
 }

@@ -50,6 +50,19 @@ describe('previewVoice', () => {
     expect(audio.previewVoiceId.get()).toBeNull();
   });
 
+  it.each([
+    ['ERROR', 1],
+    ['ENDED', 0],
+  ])('after the player event %s reports %i failures', async (type, count) => {
+    const { voices, player } = await startLibrary();
+    const onFailure = jest.fn();
+    voices.previewVoice('shalqar', onFailure);
+
+    player.emit({ type });
+
+    expect(onFailure).toHaveBeenCalledTimes(count);
+  });
+
   it('follows the volume sliders while it plays', async () => {
     const { core, voices, player } = await startLibrary({ fajrVolume: 0.5 });
 
