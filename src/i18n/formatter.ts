@@ -38,6 +38,14 @@ export function createFormatter(t: TFunction, locale: Locale) {
     return localizeDigits(value, locale.digitSystem);
   }
 
+  function formatDecimal(value: number | string): string {
+    const westernSeparator = t('common.decimalSeparator');
+    return formatDigits(value).replace(
+      '.',
+      locale.digitSystem === 'WESTERN' ? westernSeparator : '٫',
+    );
+  }
+
   function formatTimeParts(
     instant: number,
     timezone = locale.timezone,
@@ -138,6 +146,7 @@ export function createFormatter(t: TFunction, locale: Locale) {
 
   return {
     formatDigits,
+    formatDecimal,
     formatTimeParts,
     formatTime,
     formatDate,

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEasedValue } from '../../theme/motion';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { RADII, SPACE } from '../../theme/tokens';
+import { useIsKeyboardObscuring } from '../useIsKeyboardObscuring';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Portal } from './Portal';
@@ -41,6 +42,8 @@ function DialogFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const opacity = useEasedValue(1, 0);
+  // A phone's keyboard leaves room only for a field and its first results.
+  const isHeaderHidden = useIsKeyboardObscuring() && isCompact;
   useBackButton(onClose);
   return (
     <Animated.View
@@ -63,9 +66,10 @@ function DialogFrame({
             styles.panel,
             isFullHeight && styles.fill,
             isCompact && { paddingBottom: insets.bottom },
+            isHeaderHidden && styles.aboveKeyboard,
           ]}
         >
-          <View style={styles.header}>
+          <View style={[styles.header, isHeaderHidden && styles.hidden]}>
             <AppText role="heading" variant="heading" style={styles.fill}>
               {title}
             </AppText>
@@ -133,6 +137,12 @@ const useStyles = createThemedStyles(({ colors, isCompact }) => {
       backgroundColor: colors.background,
       overflow: 'hidden',
     },
+    aboveKeyboard: {
+      paddingTop: SPACE.sm,
+      paddingBottom: 0,
+      marginBottom: -SPACE.sm,
+    },
+    hidden: { display: 'none' },
     fill: { flex: 1 },
     header: {
       flexDirection: 'row',
