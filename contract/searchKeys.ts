@@ -2,6 +2,7 @@
 // term for each word. The mosque matches when it has at least one key of every term.
 // The server stores the keys, so a change here needs a migration that rebuilds them.
 import deburr from 'lodash-es/deburr';
+import uniq from 'lodash-es/uniq';
 
 /** The alternative keys for one word of a query. */
 export type SearchTerm = string[];
@@ -80,7 +81,7 @@ export function createSearchKeys(mosque: {
   const keys = splitWords(`${mosque.name} ${mosque.city}`)
     .flatMap(listSpellings)
     .flatMap(word => [...listPrefixKeys(word), ...listTypoKeys(word)]);
-  return [...new Set(keys)];
+  return uniq(keys);
 }
 
 /**
@@ -99,7 +100,9 @@ export function createSearchTiers(query: string): SearchTerm[][] {
   return [
     spellingLists.map(spellings => spellings.map(toPrefixKey)),
     spellingLists.map(spellings =>
-      spellings.flatMap(word => [toPrefixKey(word), ...listTypoKeys(word)]),
+      uniq(
+        spellings.flatMap(word => [toPrefixKey(word), ...listTypoKeys(word)]),
+      ),
     ),
   ];
 }

@@ -3,7 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { ServerConfig } from '../config';
-import { openDatabase } from '../database/openDatabase';
+import { openApiDatabase } from '../database/openDatabase';
 import { hasMosques } from '../mosques/readMosque';
 import {
   createValidationError,
@@ -14,10 +14,6 @@ import {
 import { createLoggerOptions, type LogStream } from './logging';
 import { registerMosqueRoutes } from './mosqueRoutes';
 
-/** With the connection timeout, this answers before the app gives up at 10 s. */
-const QUERY_TIMEOUT_MS = 5000;
-/** Retires a connection that stopped answering without being closed. */
-const CONNECTION_LIFETIME_SECONDS = 60;
 const REQUEST_TIMEOUT_MS = 30_000;
 const RATE_LIMIT_ADDRESS_COUNT = 200_000;
 
@@ -26,15 +22,25 @@ export interface ServerOptions {
   logStream?: LogStream;
 }
 
+/** Closing ends idle connections only, so one that is busy would stay open after its response. */
+function disableKeepAliveOnClose(server: FastifyInstance): void {
+  let isClosing = false;
+  server.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  server.addHook('onSend', async (_request, reply) => {
+    if (isClosing) {
+      reply.header('connection', 'close');
+    }
+  });
+}
+
 /** Builds the API without listening. Closing it also closes its database connections. */
 export async function createServer(
   config: ServerConfig,
   { getNow = Date.now, logStream = process.stdout }: ServerOptions = {},
 ): Promise<FastifyInstance> {
-  const database = openDatabase(config.databaseUrl, {
-    query_timeout: QUERY_TIMEOUT_MS,
-    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
-  });
+  const database = openApiDatabase(config.databaseUrl);
   const server = Fastify({
     logger: createLoggerOptions(logStream),
     logController: new LogController({ disableRequestLogging: true }),
@@ -53,6 +59,7 @@ export async function createServer(
     reply.header('cache-control', 'no-store');
   });
   server.addHook('onClose', () => database.destroy());
+  disableKeepAliveOnClose(server);
 
   await server.register(rateLimit, {
     max: config.rateLimitPerMinute,

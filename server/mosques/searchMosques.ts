@@ -12,7 +12,7 @@ import type { Database } from '../database/openDatabase';
 import { toLocation } from './location';
 
 /** Bounds the work for a query such as "masjid", which matches half of all mosques. */
-export const MAX_CANDIDATE_COUNT = 1000;
+export const MAX_CANDIDATE_COUNT = 500;
 
 const RESULT_COLUMNS = ['id', 'name', 'city', 'lat', 'lng'] as const;
 
@@ -30,56 +30,61 @@ function buildDistance(origin: Coordinates) {
 function selectNearest(database: Database, origin: Coordinates, limit: number) {
   return database
     .selectFrom('mosques')
-    .select(RESULT_COLUMNS)
-    .orderBy(buildDistance(origin))
+    .select([...RESULT_COLUMNS, buildDistance(origin).as('chord')])
+    .orderBy('chord')
     .limit(limit);
 }
 
-/** The matches among the mosques nearest to `origin`. */
-function selectNearbyMatches(
+function findNearbyMatches(
   database: Database,
   terms: SearchTerm[],
   origin: Coordinates,
 ) {
   const nearest = selectNearest(database, origin, MAX_CANDIDATE_COUNT);
   return database
-    .selectFrom(nearest.select(['location', 'search_keys']).as('nearest'))
-    .select([...RESULT_COLUMNS, 'location'])
+    .selectFrom(nearest.select('search_keys').as('nearest'))
+    .select(RESULT_COLUMNS)
     .where(buildMatchCondition(terms))
-    .orderBy(buildDistance(origin))
-    .limit(MAX_SEARCH_RESULT_COUNT);
+    .orderBy('chord')
+    .limit(MAX_SEARCH_RESULT_COUNT)
+    .execute();
 }
 
-/**
- * Ranks the first `MAX_CANDIDATE_COUNT` matches of the index. With an `origin`, the
- * matches near it are candidates too, so that the limit cannot cut them off.
- */
-function findMatches(
+/** Ranks the first `MAX_CANDIDATE_COUNT` matches by distance, then by the shorter name. */
+function findIndexMatches(
   database: Database,
   terms: SearchTerm[],
   origin: Coordinates | null,
-): Promise<SearchResult[]> {
-  // Materialized, because under a limit the planner expects early hits from a table scan.
-  const withMatches = database.with(
-    cte => cte('matches').materialized(),
-    query =>
-      query
-        .selectFrom('mosques')
-        .select([...RESULT_COLUMNS, 'location'])
-        .where(buildMatchCondition(terms)),
-  );
-  const firstMatches = sql`(select * from matches limit ${MAX_CANDIDATE_COUNT})`;
-  const candidates = origin
-    ? sql<SearchResult>`(${firstMatches} union ${selectNearbyMatches(database, terms, origin)})`
-    : sql<SearchResult>`${firstMatches}`;
-  const results = withMatches
+) {
+  const candidates = database
+    .selectFrom('mosques')
+    .select([...RESULT_COLUMNS, 'location'])
+    .where(buildMatchCondition(terms))
+    .limit(MAX_CANDIDATE_COUNT);
+  const matches = database
     .selectFrom(candidates.as('candidates'))
-    .select(RESULT_COLUMNS);
-  return (origin ? results.orderBy(buildDistance(origin)) : results)
+    .select([
+      ...RESULT_COLUMNS,
+      sql<number>`count(*) over ()::integer`.as('candidateCount'),
+    ]);
+  return (origin ? matches.orderBy(buildDistance(origin)) : matches)
     .orderBy(sql`length(name)`)
     .orderBy('id')
     .limit(MAX_SEARCH_RESULT_COUNT)
     .execute();
+}
+
+async function findMatches(
+  database: Database,
+  terms: SearchTerm[],
+  origin: Coordinates | null,
+): Promise<SearchResult[]> {
+  const matches = await findIndexMatches(database, terms, origin);
+  // Truncated candidates can lack the very matches that are nearest.
+  const isTruncated = matches[0]?.candidateCount === MAX_CANDIDATE_COUNT;
+  return origin && isTruncated
+    ? [...(await findNearbyMatches(database, terms, origin)), ...matches]
+    : matches;
 }
 
 async function findResults(
@@ -108,8 +113,12 @@ export async function searchMosques(
 ): Promise<MosqueSummary[]> {
   const { origin } = search;
   const results = await findResults(database, search);
-  return results.map(mosque => ({
-    ...mosque,
-    distance: origin && computeDistanceKm(origin, mosque),
+  return results.map(({ id, name, city, lat, lng }) => ({
+    id,
+    name,
+    city,
+    lat,
+    lng,
+    distance: origin && computeDistanceKm(origin, { lat, lng }),
   }));
 }

@@ -52,7 +52,10 @@ export function findWeekday(word: string): number | undefined {
 }
 
 export function listMonths(text: string): number[] {
-  return splitWords(text).flatMap(word => findMonth(word) ?? []);
+  // In a title, "des" is the French article and not the Indonesian December.
+  return splitWords(text)
+    .filter(word => word !== 'des')
+    .flatMap(word => findMonth(word) ?? []);
 }
 
 export function listWeekdays(text: string): number[] {

@@ -13,7 +13,10 @@ export interface DateParts {
 
 const MIDNIGHT_SUFFIX =
   /[ T](0?0:00(:00(\.0+)?)?|12:00(:00)? ?AM) ?(Z|UTC|[+-]\d\d:?\d\d)?$/i;
-const ORDINAL_SUFFIX = /(?<=\d)(st|nd|rd|th|er)\b/i;
+/** As in "1st", "1er" and "1.0". */
+const DAY_SUFFIX = /(?<=\d)((st|nd|rd|th|er)\b|\.0$)/i;
+/** As in "22-28 Jan", whose second number would read as a year. */
+const DAY_RANGE_PATTERN = /(?<![\d–—-])\d{1,2} ?[&–—-] ?\d{1,2}(?![\d–—-])/;
 const SPREADSHEET_EPOCH = '1899-12-30';
 
 function toYear(digits: string | undefined): number | undefined {
@@ -81,9 +84,11 @@ export function parseDateText(
   text: string,
   order: DateOrder,
 ): DateParts | null {
-  const tokens = splitWords(
-    text.replace(MIDNIGHT_SUFFIX, '').replace(ORDINAL_SUFFIX, ''),
-  )
+  const dateText = text.replace(MIDNIGHT_SUFFIX, '').replace(DAY_SUFFIX, '');
+  if (DAY_RANGE_PATTERN.test(dateText)) {
+    return null;
+  }
+  const tokens = splitWords(dateText)
     .flatMap(word => word.match(/\d+|\D+/g) ?? [])
     .filter(token => token !== 'of' && findWeekday(token) === undefined);
   const numbers = tokens.filter(token => /^\d/.test(token));

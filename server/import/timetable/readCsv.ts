@@ -32,7 +32,10 @@ function quoteDittoMarks(text: string, delimiter: string): string {
 export function readCsv(bytes: Uint8Array): Sheet {
   // Excel's "Unicode Text" is UTF-16 with this byte-order mark.
   const isUtf16 = bytes[0] === 0xff && bytes[1] === 0xfe;
-  const text = new TextDecoder(isUtf16 ? 'utf-16le' : 'utf-8').decode(bytes);
+  const text = new TextDecoder(isUtf16 ? 'utf-16le' : 'utf-8')
+    .decode(bytes)
+    // Excel's delimiter hint would read as a title that names September.
+    .replace(/^sep=./, '');
   const delimiter = findDelimiter(text);
   try {
     const records = parse(quoteDittoMarks(text, delimiter), {

@@ -8,6 +8,8 @@ import { readTitleMonth, type PartialMonth } from './readTitleMonth';
 
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2099;
+/** Allows rows in descending order. */
+const MAX_BACKWARD_STEP_DAYS = 7;
 
 /** Returns the order in which fewer of the dates have an impossible month, or null for a tie. */
 function inferDateOrder(rows: DayRow[]): DateOrder | null {
@@ -44,17 +46,33 @@ function readStatedParts(row: DayRow, order: DateOrder): DateParts | null {
   );
 }
 
+/**
+ * Returns the month of `day`, which follows `previous`. Where day numbers start again, a
+ * title can name either of the two months, so only --month carries over.
+ */
+function continueMonth(
+  day: number,
+  previous: DateParts | undefined,
+  { firstMonth }: TimetableOptions,
+): number | undefined {
+  if (
+    previous?.month === undefined ||
+    day >= previous.day - MAX_BACKWARD_STEP_DAYS
+  ) {
+    return previous?.month;
+  }
+  return firstMonth && (previous.month % 12) + 1;
+}
+
 /** Takes the month and the year that `stated` lacks from `title`, or else from the previous row. */
 function completeParts(
   stated: DateParts,
   title: PartialMonth,
   previous: DateParts | undefined,
+  options: TimetableOptions,
 ): DateParts {
-  const startsNextMonth = stated.day === 1 && (previous?.day ?? 0) >= 28;
-  const continuedMonth =
-    previous?.month &&
-    (startsNextMonth ? (previous.month % 12) + 1 : previous.month);
-  const month = stated.month ?? title.month ?? continuedMonth;
+  const month =
+    stated.month ?? title.month ?? continueMonth(stated.day, previous, options);
 
   const startsNextYear = previous?.month === 12 && month === 1;
   const continuedYear =
@@ -123,13 +141,13 @@ export function readDates(
   let previous: DateParts | undefined;
   for (const row of rows) {
     const stated = readStatedParts(row, order ?? 'dmy');
-    const title =
-      (!previous && options.firstMonth) || readTitleMonth(row.titles);
+    const title = (!previous && options.firstMonth) || readTitleMonth(row);
     // An unreadable row still passes its title on to the next one.
     previous = completeParts(
       stated ?? { day: previous?.day ?? 0 },
       title,
       previous,
+      options,
     );
     const { year, month, day } = previous;
     if (!stated) {
@@ -143,7 +161,7 @@ export function readDates(
       reportProblem(
         row,
         'Date',
-        `has no ${month === undefined ? 'month' : 'year'}, and no title names exactly one; pass the first row's month as --month YYYY-MM`,
+        `has no ${month === undefined ? 'month' : 'year'}, and the titles do not settle it; pass the first row's month as --month YYYY-MM`,
       );
       break;
     } else {

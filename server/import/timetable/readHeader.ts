@@ -14,6 +14,12 @@ export interface Column {
   role: Role | undefined;
 }
 
+const MAX_SUBHEADER_DISTANCE = 3;
+
+function hasContent(cells: string[]): boolean {
+  return cells.some(cell => /[\p{L}\d]/u.test(cell));
+}
+
 /** A row such as "Begins, Jamaat, Begins, Jamaat" under the prayers' names. */
 function isSubheaderRow(cells: string[]): boolean {
   return (
@@ -38,7 +44,10 @@ function isRoleOnly(heading: string): boolean {
 export function readHeader(rows: string[][], rowIndex: number): Column[] {
   const groupCells = rows[rowIndex - 1] ?? [];
   const cells = rows[rowIndex] ?? [];
-  const nextCells = rows[rowIndex + 1] ?? [];
+  const nextCells =
+    rows
+      .slice(rowIndex + 1, rowIndex + 1 + MAX_SUBHEADER_DISTANCE)
+      .find(hasContent) ?? [];
   const subheaderCells = isSubheaderRow(nextCells) ? nextCells : [];
   const firstPrayerIndex = cells.findIndex(findPrayer);
   const columnCount = Math.max(cells.length, subheaderCells.length);
@@ -52,7 +61,7 @@ export function readHeader(rows: string[][], rowIndex: number): Column[] {
     }
     const cell = cells[index] ?? '';
     const heading = `${cell} ${subheaderCells[index] ?? ''}`.trim();
-    const continuesPrayer = cell === '' ? heading !== '' : isRoleOnly(cell);
+    const continuesPrayer = cell === '' || isRoleOnly(cell);
     columns.push({
       index,
       // A heading that is merged downwards has its text in the row above.

@@ -1,5 +1,7 @@
 import { splitWords } from '../../../contract/searchKeys';
 import { listMonths } from './calendarNames';
+import type { DayRow } from './dayRow';
+import { listMeanings } from './headings';
 
 export interface PartialMonth {
   year?: number;
@@ -25,15 +27,27 @@ function getOnlyValue(values: number[]): number | undefined {
   return new Set(values).size === 1 ? values[0] : undefined;
 }
 
-/** Returns the month and the year that `titles` name, each only if they name exactly one. */
-export function readTitleMonth(titles: string[]): PartialMonth {
+/** Under a Ramadan title, a "Day" column can count the fasts. */
+function canCountRamadanDays({ titles, layout }: DayRow): boolean {
+  return (
+    titles.some(title => /rama[dz]h?an|رمضان/i.test(title)) &&
+    listMeanings(layout.selected.Date.heading).every(
+      meaning => meaning === 'day',
+    )
+  );
+}
+
+/** Returns the month and the year in the titles above `row`, each only if there is exactly one. */
+export function readTitleMonth(row: DayRow): PartialMonth {
   // A text with a day number, such as "Printed 15 December 2026", is about something else.
-  const candidates = titles.filter(
+  const candidates = row.titles.filter(
     title => !/(?<!\d)\d{1,2}(?!\d)/.test(title),
   );
   const monthTitles = candidates.filter(isMonthTitle);
   return {
-    month: getOnlyValue(monthTitles.flatMap(listMonths)),
+    month: canCountRamadanDays(row)
+      ? undefined
+      : getOnlyValue(monthTitles.flatMap(listMonths)),
     year:
       getOnlyValue(monthTitles.flatMap(listYears)) ??
       getOnlyValue(candidates.flatMap(listYears)),

@@ -1,6 +1,7 @@
 import { listMonths } from './calendarNames';
 import { listMeanings, PRAYERS, type Meaning, type Prayer } from './headings';
 import type { ColumnName, TimetableOptions } from './options';
+import { isTimeText } from './parsePrayerTime';
 import type { Column } from './readHeader';
 import { toColumnLetters } from './sheet';
 
@@ -63,13 +64,19 @@ export function selectColumns(
   sampleRows: string[][],
   { columnIndexes = {} }: TimetableOptions,
 ): { selected: SelectedColumns } | { problems: string[] } {
+  // An unheaded column of times beside a prayer can be its iqamah; any other is a spacer.
+  const timeColumns = columns.filter(
+    ({ index, heading }) =>
+      heading !== '' ||
+      sampleRows.some(cells => isTimeText(cells[index] ?? '')),
+  );
   const listCandidates = (name: ColumnName) => {
     if (name in columnIndexes) {
       return columns.filter(({ index }) => index === columnIndexes[name]);
     }
     return name === 'Date'
       ? listDateCandidates(columns, sampleRows)
-      : listIqamahCandidates(columns, name);
+      : listIqamahCandidates(timeColumns, name);
   };
 
   const selected: Partial<SelectedColumns> = {};
