@@ -25,7 +25,7 @@ export const BUNDLED_VOICES: BundledVoice[] = manifest.map(entry => ({
   author: entry.author,
   license: entry.license,
   originUrl: entry.originUrl,
-  modifications: entry.modifications ?? '',
+  modifications: entry.modifications,
   durationSec: entry.excerpt
     ? entry.excerpt.endSec - entry.excerpt.startSec
     : entry.durationSec,
