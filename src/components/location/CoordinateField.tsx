@@ -27,12 +27,13 @@ export function CoordinateField({
   ...fieldProps
 }: CoordinateFieldProps) {
   const { t } = useTranslation();
-  const { formatDigits } = useFormatter();
-  const errorValues = { example: EXAMPLES[axis], limit: DEGREE_LIMITS[axis] };
+  const { formatDecimal } = useFormatter();
+  const example = formatDecimal(EXAMPLES[axis]);
+  const errorValues = { example, limit: DEGREE_LIMITS[axis] };
   return (
     <TextField
       label={t(`location.coordinates.${axis}`)}
-      placeholder={formatDigits(EXAMPLES[axis])}
+      placeholder={example}
       errorMessage={
         error
           ? t(`location.coordinates.errors.${error}`, errorValues)

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PrayerDay, PrayerName } from '../../prayer/prayerDay';
 import { getPrayerTime } from '../../prayer/timeline';
+import { useFormatter } from '../../state/LocaleProvider';
 import { AppText, type AppTextProps } from '../ui/AppText';
-import { TimeText } from '../ui/TimeText';
 
 export const ESTIMATE_MARK = '≈';
 
@@ -12,13 +12,14 @@ interface PrayerTimeTextProps extends AppTextProps {
   prayer: PrayerName;
 }
 
-/** A prayer's time, marked when it is estimated. */
+/** A prayer's time, marked when it is estimated. As on the Clock, it has no AM/PM. */
 export function PrayerTimeText({
   day,
   prayer,
   ...textProps
 }: PrayerTimeTextProps) {
   const { t } = useTranslation();
+  const { digits } = useFormatter().formatTimeParts(getPrayerTime(day, prayer));
   return (
     <View style={styles.row}>
       {day.estimatedPrayers.includes(prayer) && (
@@ -26,7 +27,9 @@ export function PrayerTimeText({
           {ESTIMATE_MARK}
         </AppText>
       )}
-      <TimeText instant={getPrayerTime(day, prayer)} {...textProps} />
+      <AppText isTabular {...textProps}>
+        {digits}
+      </AppText>
     </View>
   );
 }

@@ -44,5 +44,5 @@ export function TodayTimes({ day, columnCount }: TodayTimesProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
-  cell: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  cell: { flexGrow: 1, paddingHorizontal: SPACE.sm },
 });

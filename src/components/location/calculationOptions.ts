@@ -17,14 +17,14 @@ import type { PickerOption } from '../ui/SegmentedPicker';
 /** Every method with its angles, starting with the one suggested for the saved country. */
 export function useMethodOptions(): PickerOption<MethodId>[] {
   const { t } = useTranslation();
-  const { joinParts } = useFormatter();
+  const { formatDecimal, joinParts } = useFormatter();
   const { countryCode } = useRecoilValue(settingsAtom);
   const suggestedId = suggestMethod(countryCode).method;
 
   const formatAngle = (prayer: PrayerName, degrees: number) =>
     t('location.method.angle', {
       prayer: t(`common.prayers.${prayer}`),
-      degrees,
+      degrees: formatDecimal(degrees),
     });
 
   return union([suggestedId], METHOD_IDS).map(id => {

@@ -29,18 +29,33 @@ export function useLocationText() {
     ]).join(direction === 'rtl' ? '، ' : ', ');
   }
 
-  /** "Europe/London · UTC+00:00", or the offset alone for a fixed one. */
-  function formatTimezone(timezone: string): string {
+  /** A fixed offset is its own name, and has no separate `offset`. */
+  function describeTimezone(timezone: string): {
+    name: string;
+    offset?: string;
+  } {
     const offset = formatUtcOffset(getUtcOffsetMinutes(minute, timezone));
-    return joinParts([
-      timezone !== offset && timezone.replaceAll('_', ' '),
-      embedLeftToRight(formatDigits(offset)),
-    ]);
+    const offsetText = embedLeftToRight(formatDigits(offset));
+    return timezone === offset
+      ? { name: offsetText }
+      : { name: timezone.replaceAll('_', ' '), offset: offsetText };
+  }
+
+  /** "Europe/London · UTC+00:00". */
+  function formatTimezone(timezone: string): string {
+    const { name, offset } = describeTimezone(timezone);
+    return joinParts([name, offset]);
   }
 
   function formatLocalTime(timezone: string): string {
     return formatTime(minute, timezone);
   }
 
-  return { formatCityName, formatArea, formatTimezone, formatLocalTime };
+  return {
+    formatCityName,
+    formatArea,
+    describeTimezone,
+    formatTimezone,
+    formatLocalTime,
+  };
 }

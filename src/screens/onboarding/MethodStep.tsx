@@ -1,25 +1,23 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { mapValues } from 'lodash-es';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRecoilValue } from 'recoil';
-import {
-  useAsrSchoolOptions,
-  useMethodOptions,
-} from '../../components/location/calculationOptions';
+import { useMethodOptions } from '../../components/location/calculationOptions';
 import {
   FormLayout,
   FormScrollView,
 } from '../../components/location/FormLayout';
 import { Banner } from '../../components/ui/Banner';
-import { CardGroup, SectionTitle } from '../../components/ui/CardGroup';
+import { CardGroup } from '../../components/ui/CardGroup';
 import { RadioRow } from '../../components/ui/ListRow';
-import { SegmentedPicker } from '../../components/ui/SegmentedPicker';
 import { useBackButton } from '../../components/ui/useBackButton';
 import { CHIME_VOICE_ID, DEFAULT_ADHAN_PREFS } from '../../settings/adhanPrefs';
 import { settingsAtom } from '../../state/atoms';
 import { useRuntime } from '../../state/runtimeContext';
-import { SPACE } from '../../theme/tokens';
+import { isShiaMethodSelector } from '../../state/settingsSelectors';
+import { AsrSchoolPicker } from './AsrSchoolPicker';
 import type { StepProps } from './steps';
 
 const CHIME_ADHAN_PREFS = mapValues(DEFAULT_ADHAN_PREFS, pref => ({
@@ -30,10 +28,9 @@ const CHIME_ADHAN_PREFS = mapValues(DEFAULT_ADHAN_PREFS, pref => ({
 export function MethodStep({ onBack, onNext }: StepProps) {
   const { t } = useTranslation();
   const { settings, adhanPrefs } = useRuntime();
-  const { method, asrSchool } = useRecoilValue(settingsAtom);
+  const { method } = useRecoilValue(settingsAtom);
+  const isShiaMethod = useRecoilValue(isShiaMethodSelector);
   const methodOptions = useMethodOptions();
-  const asrSchoolOptions = useAsrSchoolOptions();
-  const isShiaMethod = method === 'TEHRAN' || method === 'JAFARI';
   useBackButton(onBack);
 
   function confirmMethod() {
@@ -55,38 +52,30 @@ export function MethodStep({ onBack, onNext }: StepProps) {
       }}
     >
       <FormScrollView>
-        <View style={styles.section}>
-          <SectionTitle>{t('location.asr.title')}</SectionTitle>
-          <SegmentedPicker
-            title={t('location.asr.title')}
-            options={asrSchoolOptions}
-            value={asrSchool}
-            onChange={value => settings.update({ asrSchool: value })}
-            testID="asr-school"
-          />
-        </View>
+        <AsrSchoolPicker />
         <CardGroup title={t('location.method.title')}>
           {methodOptions.map(({ value, label, description }) => (
-            <RadioRow
-              key={value}
-              title={label}
-              subtitle={description}
-              isSelected={value === method}
-              onSelect={() => settings.update({ method: value })}
-              testID={`method-${value}`}
-            />
+            <Fragment key={value}>
+              <RadioRow
+                title={label}
+                subtitle={description}
+                isSelected={value === method}
+                onSelect={() => settings.update({ method: value })}
+                testID={`method-${value}`}
+              />
+              {value === method && isShiaMethod && (
+                <Banner
+                  icon={Bell}
+                  message={t('onboarding.method.chimeNotice')}
+                  style={styles.notice}
+                />
+              )}
+            </Fragment>
           ))}
         </CardGroup>
       </FormScrollView>
-      {isShiaMethod && (
-        <Banner
-          icon={Bell}
-          message={t('onboarding.method.chimeNotice')}
-          testID="chime-notice"
-        />
-      )}
     </FormLayout>
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ notice: { borderRadius: 0 } });

@@ -11,13 +11,18 @@ import { usePanePadding } from './usePanePadding';
 /** The steps pass through one day. */
 const SKY_PHASES = {
   place: 'dawn',
-  method: 'afternoon',
-  mosque: 'dusk',
+  method: 'dusk',
+  mosque: 'night',
 } as const;
 
 const TEXT_AREAS = [
   { x: 0, y: 0.04, width: 1, height: 0.1 },
   { x: 0, y: 0.5, width: 1, height: 0.5 },
+];
+
+const TEXT_AREAS_WITH_TIMES = [
+  { x: 0.05, y: 0.2, width: 0.9, height: 0.3 },
+  ...TEXT_AREAS,
 ];
 
 const WIDTH_FRACTION = 0.39;
@@ -26,7 +31,7 @@ const REFERENCE_SIZE = { width: 500, height: 800 };
 
 export function StepHero({ step }: { step: OnboardingStep }) {
   const { t } = useTranslation();
-  const { direction, fontSizes, isCompact, isPortrait } = useTheme();
+  const { fontSizes, isCompact, isPortrait } = useTheme();
   const { width, height } = useWindowDimensions();
   const styles = useStyles();
   const padding = usePanePadding();
@@ -38,7 +43,7 @@ export function StepHero({ step }: { step: OnboardingStep }) {
       );
   const hasTimes = step === 'method';
   const moon = {
-    x: direction === 'rtl' ? 0.26 : 0.74,
+    x: 0.74,
     y: isPortrait ? 0.32 : 0.25,
     radius: 44 * scale,
   };
@@ -46,7 +51,7 @@ export function StepHero({ step }: { step: OnboardingStep }) {
     <SkyPanel
       phase={SKY_PHASES[step]}
       body={hasTimes ? undefined : moon}
-      textAreas={TEXT_AREAS}
+      textAreas={hasTimes ? TEXT_AREAS_WITH_TIMES : TEXT_AREAS}
       style={[
         styles.panel,
         isPortrait ? styles.topPanel : styles.sidePanel,

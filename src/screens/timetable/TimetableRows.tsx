@@ -107,22 +107,28 @@ export function DayRow({ day, isToday, isWide }: DayRowProps) {
         </AppText>
       </View>
       {PRAYER_NAMES.map(prayer => (
-        <AppText
-          key={prayer}
-          variant={isWide ? 'heading' : 'body'}
-          weight={weight}
-          tone={tone}
-          isTabular
-          isCentered
-          style={styles.timeCell}
-        >
-          {isEstimated(prayer) && (
-            <AppText isInline variant="caption" tone="secondary">
-              {ESTIMATE_MARK}
-            </AppText>
-          )}
-          {formatTimeParts(getPrayerTime(day, prayer)).digits}
-        </AppText>
+        <View key={prayer} style={[styles.timeCell, styles.time]}>
+          <View style={styles.timeMargin}>
+            {isEstimated(prayer) && (
+              <AppText
+                variant={isWide ? 'body' : 'caption'}
+                weight="SemiBold"
+                tone="accent"
+              >
+                {ESTIMATE_MARK}
+              </AppText>
+            )}
+          </View>
+          <AppText
+            variant={isWide ? 'heading' : 'body'}
+            weight={weight}
+            tone={tone}
+            isTabular
+          >
+            {formatTimeParts(getPrayerTime(day, prayer)).digits}
+          </AppText>
+          <View style={styles.timeMargin} />
+        </View>
       ))}
     </View>
   );
@@ -141,8 +147,8 @@ const useStyles = createThemedStyles(({ colors, isCompact }) => ({
   friday: { backgroundColor: colors.control },
   today: { backgroundColor: colors.tint },
   stackedDates: { width: '29%' },
-  wideDates: { width: '39%', flexDirection: 'row', alignItems: 'center' },
-  gregorianColumn: { width: '58%' },
+  wideDates: { width: '40%', flexDirection: 'row', alignItems: 'center' },
+  gregorianColumn: { width: '56%' },
   gregorianDate: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -155,4 +161,7 @@ const useStyles = createThemedStyles(({ colors, isCompact }) => ({
     backgroundColor: colors.accent,
   },
   timeCell: { flex: 1 },
+  time: { flexDirection: 'row', alignItems: 'center' },
+  // Equal margins keep a column's digits aligned, with or without the estimate mark.
+  timeMargin: { flex: 1, alignItems: 'flex-end' },
 }));

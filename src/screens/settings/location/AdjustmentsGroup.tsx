@@ -10,8 +10,8 @@ import { embedLeftToRight } from '../../../location/textDirection';
 import { PRAYER_NAMES, type PrayerName } from '../../../prayer/prayerDay';
 import { DEFAULT_SETTINGS } from '../../../settings/defaultSettings';
 import { ADJUSTMENT_RANGE } from '../../../settings/settings';
-import { scheduleAtom, settingsAtom } from '../../../state/atoms';
-import { useRuntime } from '../../../state/runtimeContext';
+import { scheduleAtom } from '../../../state/atoms';
+import { useSettings } from '../useSettings';
 
 function formatSignedNumber(value: number): string {
   return value === 0
@@ -21,8 +21,7 @@ function formatSignedNumber(value: number): string {
 
 function AdjustmentRow({ prayer }: { prayer: PrayerName }) {
   const { t } = useTranslation();
-  const { settings } = useRuntime();
-  const { adjustments } = useRecoilValue(settingsAtom);
+  const [{ adjustments }, updateSettings] = useSettings();
   const today = useRecoilValue(scheduleAtom).timeline?.today;
   const name = t(`common.prayers.${prayer}`);
   return (
@@ -48,7 +47,7 @@ function AdjustmentRow({ prayer }: { prayer: PrayerName }) {
           })}
           range={ADJUSTMENT_RANGE}
           onChange={minutes =>
-            settings.update({
+            updateSettings({
               adjustments: { ...adjustments, [prayer]: minutes },
             })
           }
@@ -61,8 +60,7 @@ function AdjustmentRow({ prayer }: { prayer: PrayerName }) {
 
 export function AdjustmentsGroup() {
   const { t } = useTranslation();
-  const { settings } = useRuntime();
-  const { adjustments } = useRecoilValue(settingsAtom);
+  const [{ adjustments }, updateSettings] = useSettings();
   return (
     <CardGroup title={t('location.adjustments.title')}>
       {PRAYER_NAMES.map(prayer => (
@@ -74,7 +72,7 @@ export function AdjustmentsGroup() {
           tone="accent"
           trailing={<Icon glyph={RotateCcw} tone="accent" />}
           onPress={() =>
-            settings.update({ adjustments: DEFAULT_SETTINGS.adjustments })
+            updateSettings({ adjustments: DEFAULT_SETTINGS.adjustments })
           }
           testID="reset-adjustments"
         />

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useRecoilValue } from 'recoil';
 import {
   useAsrSchoolOptions,
   useMethodOptions,
@@ -8,13 +7,11 @@ import { CardGroup } from '../../../components/ui/CardGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { PickerRow } from '../../../components/ui/PickerRow';
 import { HIGH_LATITUDE_RULES } from '../../../settings/settings';
-import { settingsAtom } from '../../../state/atoms';
-import { useRuntime } from '../../../state/runtimeContext';
+import { useSettings } from '../useSettings';
 
 function HighLatitudeRow() {
   const { t } = useTranslation();
-  const { settings } = useRuntime();
-  const { method, highLatitudeRule } = useRecoilValue(settingsAtom);
+  const [{ method, highLatitudeRule }, updateSettings] = useSettings();
   const rowProps = {
     title: t('location.highLatitude.title'),
     subtitle: t('location.highLatitude.subtitle'),
@@ -35,15 +32,14 @@ function HighLatitudeRow() {
         description: t(`location.highLatitude.${rule}.description`),
       }))}
       value={highLatitudeRule}
-      onChange={value => settings.update({ highLatitudeRule: value })}
+      onChange={value => updateSettings({ highLatitudeRule: value })}
     />
   );
 }
 
 export function CalculationGroup() {
   const { t } = useTranslation();
-  const { settings } = useRuntime();
-  const { method, asrSchool } = useRecoilValue(settingsAtom);
+  const [{ method, asrSchool }, updateSettings] = useSettings();
   const methodOptions = useMethodOptions();
   const asrSchoolOptions = useAsrSchoolOptions();
   return (
@@ -52,14 +48,14 @@ export function CalculationGroup() {
         title={t('location.method.title')}
         options={methodOptions}
         value={method}
-        onChange={value => settings.update({ method: value })}
+        onChange={value => updateSettings({ method: value })}
         testID="method"
       />
       <PickerRow
         title={t('location.asr.title')}
         options={asrSchoolOptions}
         value={asrSchool}
-        onChange={value => settings.update({ asrSchool: value })}
+        onChange={value => updateSettings({ asrSchool: value })}
         testID="asr-school"
       />
       <HighLatitudeRow />

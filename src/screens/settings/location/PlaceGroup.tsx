@@ -10,17 +10,15 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { formatCoordinates } from '../../../location/coordinates';
 import { getSavedPlace, type Place } from '../../../location/place';
 import { suggestMethod } from '../../../prayer/suggestMethod';
-import { settingsAtom } from '../../../state/atoms';
 import { useFormatter } from '../../../state/LocaleProvider';
-import { useRuntime } from '../../../state/runtimeContext';
 import { placeNameSelector } from '../../../state/selectors';
+import { useSettings } from '../useSettings';
 import { TimezoneRow } from './TimezoneRow';
 
 export function PlaceGroup() {
   const { t } = useTranslation();
   const { formatDigits } = useFormatter();
-  const runtime = useRuntime();
-  const settings = useRecoilValue(settingsAtom);
+  const [settings, updateSettings] = useSettings();
   const placeName = useRecoilValue(placeNameSelector);
   const [isOpen, setIsOpen] = useState(false);
   // A move to another country offers that country's method, and never imposes it.
@@ -32,7 +30,7 @@ export function PlaceGroup() {
 
   function savePlace(newPlace: Place) {
     setIsOpen(false);
-    runtime.settings.update(newPlace);
+    updateSettings(newPlace);
   }
 
   return (
@@ -58,7 +56,7 @@ export function PlaceGroup() {
           })}
           action={{
             label: t('location.method.acceptSuggestion'),
-            onPress: () => runtime.settings.update({ method }),
+            onPress: () => updateSettings({ method }),
             testID: 'accept-suggested-method',
           }}
         />

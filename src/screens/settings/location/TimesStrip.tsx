@@ -5,7 +5,7 @@ import { scheduleAtom } from '../../../state/atoms';
 import { createThemedStyles } from '../../../theme/ThemeProvider';
 import { RADII, SPACE } from '../../../theme/tokens';
 
-const TEXT_AREAS = [{ x: 0, y: 0.12, width: 1, height: 0.88 }];
+const TEXT_AREAS = [{ x: 0, y: 0, width: 1, height: 1 }];
 
 /** Today's times, which show the effect of each setting below them. */
 export function TimesStrip() {

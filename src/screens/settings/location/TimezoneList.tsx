@@ -26,15 +26,33 @@ function getChoiceKey(choice: TimezoneChoice): string {
   return choice.followsDeviceTimezone ? 'DEVICE' : choice.timezone;
 }
 
-/** Each row shows its zone's current time, which is what a household can check. */
+/** It shows the zone's current time, which is what a household can check. */
+function ChoiceRow({
+  choice,
+  value,
+  onChange,
+}: TimezoneChoiceProps & { choice: TimezoneChoice }) {
+  const { t } = useTranslation();
+  const { describeTimezone, formatLocalTime } = useLocationText();
+  const { timezone, followsDeviceTimezone } = choice;
+  const { name, offset } = describeTimezone(timezone);
+  return (
+    <RadioRow
+      title={followsDeviceTimezone ? t('location.timezone.device') : name}
+      subtitle={followsDeviceTimezone ? name : offset}
+      value={formatLocalTime(timezone)}
+      isSelected={isEqual(choice, value)}
+      onSelect={() => onChange(choice)}
+      testID={`timezone-${getChoiceKey(choice)}`}
+    />
+  );
+}
+
 export function TimezoneList({
   choices,
   header,
-  value,
-  onChange,
+  ...choiceProps
 }: TimezoneListProps) {
-  const { t } = useTranslation();
-  const { formatTimezone, formatLocalTime } = useLocationText();
   return (
     <Card style={styles.card}>
       <FlatList
@@ -43,21 +61,7 @@ export function TimezoneList({
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         ItemSeparatorComponent={Divider}
-        renderItem={({ item: choice }) => (
-          <RadioRow
-            title={
-              choice.followsDeviceTimezone
-                ? t('location.timezone.device')
-                : formatTimezone(choice.timezone)
-            }
-            subtitle={t('location.summary.localTime', {
-              time: formatLocalTime(choice.timezone),
-            })}
-            isSelected={isEqual(choice, value)}
-            onSelect={() => onChange(choice)}
-            testID={`timezone-${getChoiceKey(choice)}`}
-          />
-        )}
+        renderItem={({ item }) => <ChoiceRow choice={item} {...choiceProps} />}
       />
     </Card>
   );

@@ -1,24 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecoilValue } from 'recoil';
 import { useLocationText } from '../../../components/location/useLocationText';
 import { Dialog } from '../../../components/ui/Dialog';
 import { ListRow } from '../../../components/ui/ListRow';
-import { settingsAtom } from '../../../state/atoms';
-import { useRuntime } from '../../../state/runtimeContext';
+import { useSettings } from '../useSettings';
 import { TimezonePicker } from './TimezonePicker';
 import type { TimezoneChoice } from './TimezoneList';
 
 export function TimezoneRow() {
   const { t } = useTranslation();
   const { formatTimezone, formatLocalTime } = useLocationText();
-  const { settings } = useRuntime();
-  const { timezone, followsDeviceTimezone } = useRecoilValue(settingsAtom);
+  const [{ timezone, followsDeviceTimezone }, updateSettings] = useSettings();
   const [isOpen, setIsOpen] = useState(false);
 
   function saveChoice(choice: TimezoneChoice) {
     setIsOpen(false);
-    settings.update(choice);
+    updateSettings(choice);
   }
 
   return (
