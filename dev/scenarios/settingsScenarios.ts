@@ -57,11 +57,7 @@ function createRefusedImportScenario(file: Omit<PickedFile, 'uri'>): Scenario {
 
 const ADHAN_SCENARIOS: Scenarios = {
   settings: createPageScenario('adhan', {
-    records: {
-      [ADHAN_PREFS_RECORD.key]: {
-        Dhuhr: { ...DEFAULT_ADHAN_PREFS.Dhuhr, enabled: false },
-      },
-    },
+    runSteps: () => pressTestIds('adhan-switch-Dhuhr', 'dua-switch'),
   }),
   'settings-adhan-sound': createPageScenario('adhan', {
     records: IMPORTED_VOICE_RECORDS,
@@ -193,7 +189,7 @@ export const SETTINGS_SCENARIOS: Scenarios = {
   'settings-language': createPageScenario('language'),
   'settings-language-digits': createPageScenario('language', {
     settings: { language: 'ur', digitSystem: 'EASTERN_ARABIC_INDIC' },
-    runSteps: () => scrollToTestId('digits-EASTERN_ARABIC_INDIC'),
+    runSteps: () => pressTestIds('digits'),
   }),
   'settings-about': createPageScenario('about'),
   'settings-about-credits': createPageScenario('about', {

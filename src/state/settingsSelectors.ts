@@ -16,3 +16,9 @@ export const hijriTodaySelector = createSelector(
     return hijriDate && { ...hijriDate, date };
   },
 );
+
+/** The bundled recordings have the Sunni wording, which these methods' households do not use. */
+export const isShiaMethodSelector = createSelector('isShiaMethod', get => {
+  const { method } = get(settingsAtom);
+  return method === 'TEHRAN' || method === 'JAFARI';
+});

@@ -48,13 +48,14 @@ export const FONT_CREDITS: Credit[] = [
 ];
 
 export function listRecordingCredits(t: TFunction): Credit[] {
-  return BUNDLED_VOICES.map(voice => ({
-    ...voice,
-    title: getVoiceName(t, voice),
-    changes: t(
-      `settings.about.changes.${voice.kind === 'DUA' ? 'dua' : 'adhan'}`,
-    ),
-  }));
+  return BUNDLED_VOICES.map(voice => {
+    const isDua = voice.kind === 'DUA';
+    return {
+      ...voice,
+      title: isDua ? t('settings.adhan.dua') : getVoiceName(t, voice),
+      changes: t(`settings.about.changes.${isDua ? 'dua' : 'adhan'}`),
+    };
+  });
 }
 
 export function listPlaceCredits(t: TFunction): Credit[] {

@@ -5,6 +5,7 @@ import { getVoiceVolume } from '../../../audio/voices';
 import { CardGroup } from '../../../components/ui/CardGroup';
 import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow, SwitchRow } from '../../../components/ui/ListRow';
+import { Switch } from '../../../components/ui/Switch';
 import { ADHAN_PRAYERS } from '../../../prayer/prayerDay';
 import { useRuntime } from '../../../state/runtimeContext';
 import { SliderRow } from '../ControlRows';
@@ -25,6 +26,7 @@ function getInitialFajrVolume(volume: number): number {
 
 interface VolumeRowProps {
   title: string;
+  subtitle?: string;
   volume: number;
   maxVolume?: number;
   onChange(volume: number): void;
@@ -53,27 +55,38 @@ function VolumeRow({
   );
 }
 
-function DuaRecordingRow() {
+function DuaRow() {
   const { t } = useTranslation();
   const [settings, updateSettings] = useSettings();
-  const [isOpen, setIsOpen] = useState(false);
-  const title = t('settings.adhan.duaRecording');
+  const [prefs, updatePrefs] = useAdhanPrefs();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const voiceLabel = useVoiceLabel('DUA', settings.duaVoiceId);
+  const isOn = ADHAN_PRAYERS.some(prayer => prefs[prayer].duaAfter);
+  const title = t('settings.adhan.dua');
   return (
     <>
       <ListRow
         title={title}
-        value={voiceLabel}
-        onPress={() => setIsOpen(true)}
+        subtitle={t('settings.adhan.duaHint')}
+        value={isOn ? voiceLabel : t('common.off')}
+        onPress={() => setIsDialogOpen(true)}
+        accessory={
+          <Switch
+            label={title}
+            isOn={isOn}
+            onChange={duaAfter => updatePrefs(ADHAN_PRAYERS, { duaAfter })}
+            testID="dua-switch"
+          />
+        }
         testID="dua-voice"
       />
-      {isOpen && (
+      {isDialogOpen && (
         <VoiceDialog
-          title={title}
+          title={t('settings.adhan.duaRecording')}
           kind="DUA"
           selectedId={settings.duaVoiceId}
           onSelect={duaVoiceId => updateSettings({ duaVoiceId })}
-          onClose={() => setIsOpen(false)}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
     </>
@@ -84,24 +97,13 @@ export function SoundGroup() {
   const { t } = useTranslation();
   const { alerts } = useRuntime();
   const [settings, updateSettings] = useSettings();
-  const [prefs, updatePrefs] = useAdhanPrefs();
-  const isDuaOn = ADHAN_PRAYERS.some(prayer => prefs[prayer].duaAfter);
   const hasFajrVolume = settings.fajrVolume !== null;
   return (
-    <CardGroup
-      title={t('settings.adhan.sound')}
-      footnote={t('settings.adhan.volumeNote')}
-    >
-      <SwitchRow
-        title={t('settings.adhan.dua')}
-        subtitle={t('settings.adhan.duaHint')}
-        isOn={isDuaOn}
-        onChange={duaAfter => updatePrefs(ADHAN_PRAYERS, { duaAfter })}
-        testID="dua-switch"
-      />
-      {isDuaOn && <DuaRecordingRow />}
+    <CardGroup title={t('settings.adhan.sound')}>
+      <DuaRow />
       <VolumeRow
         title={t('settings.adhan.volume')}
+        subtitle={t('settings.adhan.volumeHint')}
         volume={settings.volume}
         onChange={volume => updateSettings({ volume })}
         testID="volume"

@@ -32,7 +32,11 @@ function ThemeOption({ themeId }: { themeId: ThemeId }) {
       testID={`theme-${themeId}`}
     >
       <View style={[styles.frame, isSelected && styles.selectedFrame]}>
-        <View onLayout={measureMiniature} style={styles.miniature}>
+        <View
+          onLayout={measureMiniature}
+          style={styles.miniature}
+          testID={`miniature-${themeId}`}
+        >
           {size && <ClockMiniature themeId={themeId} width={size.width} />}
         </View>
       </View>

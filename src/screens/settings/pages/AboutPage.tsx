@@ -3,6 +3,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Search from 'lucide-react-native/icons/search';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { CRESCENT_ELONGATION_DEG } from '../../../components/sky/Moon';
 import { CardGroup } from '../../../components/ui/CardGroup';
 import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -33,6 +34,7 @@ export function AboutPage() {
         <SkyHeader
           title={t('common.appName')}
           subtitle={t('settings.about.version', { version })}
+          moonElongationDeg={CRESCENT_ELONGATION_DEG}
         />
       </CardGroup>
       <CardGroup title={t('settings.about.privacy.title')}>

@@ -10,12 +10,9 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Switch } from '../../../components/ui/Switch';
 import { ADHAN_PRAYERS, type AdhanPrayer } from '../../../prayer/prayerDay';
 import type { PlaybackFailure } from '../../../runtime/adhanAnnouncer';
-import {
-  localeAtom,
-  playbackFailureAtom,
-  settingsAtom,
-} from '../../../state/atoms';
+import { localeAtom, playbackFailureAtom } from '../../../state/atoms';
 import { useFormatter } from '../../../state/LocaleProvider';
+import { isShiaMethodSelector } from '../../../state/settingsSelectors';
 import { getLocalDate } from '../../../time/zones';
 import { PrayerVoiceDialog } from '../adhan/PrayerVoiceDialog';
 import { SoundGroup } from '../adhan/SoundGroup';
@@ -83,7 +80,7 @@ function PrayerRow({ prayer, onChooseVoice }: PrayerProps) {
 
 export function AdhanPage() {
   const { t } = useTranslation();
-  const { method } = useRecoilValue(settingsAtom);
+  const isShiaMethod = useRecoilValue(isShiaMethodSelector);
   const failure = useRecoilValue(playbackFailureAtom);
   const [dialogPrayer, setDialogPrayer] = useState<AdhanPrayer | null>(null);
   return (
@@ -91,7 +88,7 @@ export function AdhanPage() {
       {failure && (
         <PlaybackFailureBanner {...failure} onChooseVoice={setDialogPrayer} />
       )}
-      {(method === 'TEHRAN' || method === 'JAFARI') && (
+      {isShiaMethod && (
         <Banner
           icon={Info}
           surface="tinted"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CardGroup } from '../../../components/ui/CardGroup';
 import { RadioRow } from '../../../components/ui/ListRow';
+import { PickerRow } from '../../../components/ui/PickerRow';
 import { localizeDigits } from '../../../i18n/digits';
 import { getDeviceLanguage, LANGUAGE_NAMES } from '../../../i18n/locale';
 import { DIGIT_SYSTEMS, LANGUAGE_CODES } from '../../../settings/settings';
@@ -33,17 +34,19 @@ export function LanguagePage() {
           />
         ))}
       </CardGroup>
-      <CardGroup title={t('settings.language.digits')}>
-        {DIGIT_SYSTEMS.map(digitSystem => (
-          <RadioRow
-            key={digitSystem}
-            title={localizeDigits(SAMPLE_DIGITS, digitSystem)}
-            subtitle={t(`settings.language.digitSystems.${digitSystem}`)}
-            isSelected={settings.digitSystem === digitSystem}
-            onSelect={() => updateSettings({ digitSystem })}
-            testID={`digits-${digitSystem}`}
-          />
-        ))}
+      <CardGroup>
+        <PickerRow
+          title={t('settings.language.digits')}
+          subtitle={t('settings.language.digitsHint')}
+          options={DIGIT_SYSTEMS.map(value => ({
+            value,
+            label: localizeDigits(SAMPLE_DIGITS, value),
+            description: t(`settings.language.digitSystems.${value}`),
+          }))}
+          value={settings.digitSystem}
+          onChange={digitSystem => updateSettings({ digitSystem })}
+          testID="digits"
+        />
       </CardGroup>
     </>
   );
