@@ -45,6 +45,12 @@ function createLinkedScenarios(
 ): Scenarios {
   return {
     [name]: { routes, mosque: { id: main } },
+    [`${name}-loading`]: {
+      routes,
+      mosque: { id: main, syncAgeMs: 9.5 * HOUR_MS },
+      api: { slow: true },
+      runSteps: () => pressTestIds('sync-now'),
+    },
     [`${name}-offline`]: {
       routes,
       mosque: { id: main, syncAgeMs: 9.5 * HOUR_MS },
@@ -164,12 +170,6 @@ export const MOSQUE_SCENARIOS: Scenarios = {
     },
   },
   'mosque-hub-other-timezone': { routes: HUB, mosque: { id: otherTimezone } },
-  'mosque-hub-loading': {
-    routes: HUB,
-    mosque: { id: main, syncAgeMs: 9.5 * HOUR_MS },
-    api: { slow: true },
-    runSteps: () => pressTestIds('sync-now'),
-  },
 
   ...createLinkedScenarios('archive', ARCHIVE),
   'archive-empty': { routes: ARCHIVE, mosque: { id: noRecordings } },
@@ -214,12 +214,6 @@ export const MOSQUE_SCENARIOS: Scenarios = {
 
   ...createLinkedScenarios('settings-mosque', SETTINGS),
   'settings-mosque-empty': { routes: SETTINGS },
-  'settings-mosque-loading': {
-    routes: SETTINGS,
-    mosque: { id: main },
-    api: { slow: true },
-    runSteps: () => pressTestIds('sync-now'),
-  },
   'settings-mosque-unlink': {
     routes: SETTINGS,
     mosque: { id: main },

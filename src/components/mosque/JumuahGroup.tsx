@@ -4,11 +4,17 @@ import type { MosqueDetails } from '../../../contract/mosque';
 import { listJumuahEntries } from '../../mosque/iqamah';
 import { scheduleAtom } from '../../state/atoms';
 import { useFormatter } from '../../state/LocaleProvider';
+import type { TextVariant } from '../../theme/tokens';
 import { CardGroup } from '../ui/CardGroup';
 import { TimeColumns } from './TimeColumns';
 
+interface JumuahGroupProps {
+  details: MosqueDetails;
+  timeVariant: TextVariant;
+}
+
 /** The coming Friday's sessions. Renders nothing for a mosque without any. */
-export function JumuahGroup({ details }: { details: MosqueDetails }) {
+export function JumuahGroup({ details, timeVariant }: JumuahGroupProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const sessions = listJumuahEntries(
@@ -21,7 +27,7 @@ export function JumuahGroup({ details }: { details: MosqueDetails }) {
   return (
     <CardGroup title={t('common.jumuah')} testID="mosque-jumuah">
       <TimeColumns
-        timeVariant="title"
+        timeVariant={timeVariant}
         columns={sessions.map(({ time, jumuah }) => ({
           label: jumuah.label ?? t('common.khutbah'),
           time: jumuah.khutbahTime,

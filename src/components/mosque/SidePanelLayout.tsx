@@ -1,11 +1,13 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { SkyPhase } from '../../theme/skyPalettes';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { RADII, SPACE } from '../../theme/tokens';
 import { SkyPanel } from '../sky/SkyPanel';
 import { AppText } from '../ui/AppText';
 
+/** At the default font scale. */
+const MIN_WINDOW_WIDTH = 920;
 const CRESCENT = { x: 0.68, y: 0.2, radius: 38 };
 const TEXT_AREAS = [{ x: 0, y: 0.42, width: 1, height: 0.58 }];
 
@@ -22,11 +24,12 @@ export function SidePanelLayout({
   message,
   children,
 }: SidePanelLayoutProps) {
-  const { isCompact, isPortrait } = useTheme();
+  const { isCompact, isPortrait, fontScale } = useTheme();
+  const isWide = useWindowDimensions().width >= MIN_WINDOW_WIDTH * fontScale;
   const styles = useStyles();
   return (
     <View style={styles.layout}>
-      {!isCompact && !isPortrait && (
+      {isWide && !isCompact && !isPortrait && (
         <SkyPanel
           phase={phase}
           body={CRESCENT}

@@ -8,7 +8,7 @@ import type { SyncStatus } from '../../mosque/syncStatus';
 import type { Action } from '../ui/Button';
 
 interface SyncSummary {
-  state: SyncStatus['syncState'] | 'OFFLINE';
+  state: SyncStatus['syncState'] | 'FAILED' | 'OFFLINE';
   /** The age of the data, such as "4 min ago". */
   age: string;
   syncAction: Action;
@@ -37,8 +37,8 @@ export function useSyncSummary(): SyncSummary {
     setIsSyncing(false);
   }
 
-  const syncState =
-    status && status !== statusAtFailure ? status.syncState : 'STALE';
+  const hasFailed = !status || status === statusAtFailure;
+  const syncState = hasFailed ? 'FAILED' : status.syncState;
   return {
     state: isConnected ? syncState : 'OFFLINE',
     age: status ? formatAge(minute - Date.parse(status.lastSyncedAt)) : '',

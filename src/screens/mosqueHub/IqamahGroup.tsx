@@ -14,7 +14,8 @@ import { ADHAN_PRAYERS, type AdhanPrayer } from '../../prayer/prayerDay';
 import { getPrayerTime } from '../../prayer/timeline';
 import { localeAtom, minuteAtom, scheduleAtom } from '../../state/atoms';
 import { useFormatter } from '../../state/LocaleProvider';
-import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
+import { createThemedStyles } from '../../theme/ThemeProvider';
+import { useHasNarrowColumns } from './useHasNarrowColumns';
 
 interface IqamahRowProps {
   prayer: AdhanPrayer;
@@ -27,7 +28,7 @@ interface IqamahRowProps {
 function IqamahRow({ prayer, title, entry, isNext }: IqamahRowProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  const { isCompact } = useTheme();
+  const isNarrow = useHasNarrowColumns();
   const styles = useStyles();
   const { uses24HourClock } = useRecoilValue(localeAtom);
   const today = useRecoilValue(scheduleAtom).timeline?.today;
@@ -35,16 +36,11 @@ function IqamahRow({ prayer, title, entry, isNext }: IqamahRowProps) {
     ? `${t('common.khutbah')} ${formatTime(entry.jumuah.khutbahTime)}`
     : today &&
       `${t('common.adhan')} ${formatTime(getPrayerTime(today, prayer))}`;
-  const subtitleLines = compact([entry?.jumuah?.label, isCompact && caption]);
+  const subtitleLines = compact([entry?.jumuah?.label, isNarrow && caption]);
   const times = (
     <>
-      {!isCompact && (
-        <AppText
-          variant="caption"
-          tone="secondary"
-          isTabular
-          style={styles.caption}
-        >
+      {!isNarrow && (
+        <AppText variant="caption" tone="secondary" isTabular>
           {caption}
         </AppText>
       )}
@@ -127,7 +123,6 @@ export function IqamahGroup({ details }: { details: MosqueDetails }) {
 
 // The time column has a minimum width, so that the captions beside it line up.
 const useStyles = createThemedStyles(({ fontSizes }) => ({
-  caption: { maxWidth: '34%' },
   time: { minWidth: fontSizes.title * 3.1, alignItems: 'flex-end' },
   timeWithDayPeriod: { minWidth: fontSizes.title * 3.9 },
 }));

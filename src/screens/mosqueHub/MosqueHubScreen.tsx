@@ -14,6 +14,7 @@ import { FRIDAY, getWeekday } from '../../time/calendarDates';
 import { AnnouncementsGroup } from './AnnouncementsGroup';
 import { HubActions } from './HubActions';
 import { IqamahGroup } from './IqamahGroup';
+import { useHasNarrowColumns } from './useHasNarrowColumns';
 
 function HeaderCaption({ city }: { city: string }) {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ function HeaderCaption({ city }: { city: string }) {
 export function MosqueHubScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useHasNarrowColumns();
   const details = useRecoilValue(mosqueDetailsAtom);
   // On a Friday the sessions are among the day's iqamah times.
   const isFriday = getWeekday(useRecoilValue(scheduleAtom).date) === FRIDAY;
@@ -62,7 +64,12 @@ export function MosqueHubScreen() {
         <View style={styles.columns}>
           <View style={styles.column}>
             <IqamahGroup details={details} />
-            {!isFriday && <JumuahGroup details={details} />}
+            {!isFriday && (
+              <JumuahGroup
+                details={details}
+                timeVariant={isNarrow ? 'heading' : 'title'}
+              />
+            )}
           </View>
           <View style={styles.column}>
             <AnnouncementsGroup />
@@ -73,11 +80,11 @@ export function MosqueHubScreen() {
   );
 }
 
-const useStyles = createThemedStyles(({ isCompact, isPortrait }) => {
+const useStyles = createThemedStyles(({ isCompact, isPortrait, fontScale }) => {
   const gap = isCompact ? SPACE.lg : SPACE.xl;
   return {
     caption: {
-      maxWidth: isCompact && isPortrait ? 120 : 260,
+      maxWidth: (isCompact ? 160 : 200) * fontScale,
       alignItems: 'flex-end',
     },
     columns: { flexDirection: isPortrait ? 'column' : 'row', gap },

@@ -126,7 +126,9 @@ export function MosquePreview({
         />
       )}
       {snapshot && <IqamahSummary details={snapshot.details} />}
-      {snapshot && <JumuahGroup details={snapshot.details} />}
+      {snapshot && (
+        <JumuahGroup details={snapshot.details} timeVariant="heading" />
+      )}
     </Dialog>
   );
 }

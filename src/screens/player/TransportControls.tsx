@@ -33,8 +33,8 @@ function SkipButton({ isForward }: { isForward?: boolean }) {
       style={[styles.button, styles.skip]}
       testID={isForward ? 'player-forward' : 'player-back'}
     >
-      <Icon glyph={isForward ? RotateCw : RotateCcw} size={36} isDirectional />
-      <AppText size={12} weight="Bold" isTight style={styles.skipSeconds}>
+      <Icon glyph={isForward ? RotateCw : RotateCcw} size={24} isDirectional />
+      <AppText size={13} weight="SemiBold" isTight>
         {formatDigits(SKIP_SEC)}
       </AppText>
     </Touchable>
@@ -91,6 +91,5 @@ const useStyles = createThemedStyles(({ colors, isCompact }) => ({
     borderRadius: RADII.pill,
   },
   toggle: { width: isCompact ? 68 : 96, backgroundColor: colors.accent },
-  skip: { width: isCompact ? 56 : 68, backgroundColor: colors.control },
-  skipSeconds: { position: 'absolute' },
+  skip: { gap: 2, width: isCompact ? 56 : 68, backgroundColor: colors.control },
 }));

@@ -26,7 +26,7 @@ test('a failed update is reported until a sync succeeds', async () => {
   api.switches.offline = true;
   await pressTestIds('sync-now');
   expect(screen.getByTestId('sync-status')).toHaveTextContent(
-    /Could not connect/,
+    /Could not update/,
   );
   api.switches.offline = false;
   await stepClockTo(services, '2027-01-12T10:15:00Z');
