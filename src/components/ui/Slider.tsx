@@ -22,6 +22,8 @@ export interface SliderProps {
   value: number;
   range: NumberRange;
   step: number;
+  /** The thumb stops here, short of `range.max`. */
+  upperLimit?: number;
   /** Runs for each step of a drag. */
   onChange(value: number): void;
   onRelease?(value: number): void;
@@ -35,6 +37,7 @@ export function Slider({
   value,
   range,
   step,
+  upperLimit,
   onChange,
   onRelease,
   style,
@@ -50,6 +53,7 @@ export function Slider({
         minimumValue={range.min}
         maximumValue={range.max}
         step={step}
+        upperLimit={upperLimit}
         onValueChange={onChange}
         onSlidingComplete={onRelease}
         inverted={direction === 'rtl'}

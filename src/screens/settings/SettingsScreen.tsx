@@ -1,15 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
+import { Banner } from '../../components/ui/Banner';
 import { Screen, ScrollColumn } from '../../components/ui/Screen';
 import { useBackButton } from '../../components/ui/useBackButton';
 import type { RouteParams, SettingsPageId } from '../../navigation/routes';
 import { storageStatusAtom } from '../../state/atoms';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { SPACE } from '../../theme/tokens';
-import { DeviceNoticeBanner } from './DeviceNoticeBanner';
 import { SettingsIndex } from './SettingsIndex';
 import { SETTINGS_PAGES, type SettingsPage } from './settingsPages';
 
@@ -19,11 +20,19 @@ interface LayoutProps {
 }
 
 function PageContent({ page }: { page: SettingsPage }) {
+  const { t } = useTranslation();
   const storageStatus = useRecoilValue(storageStatusAtom);
   // The key resets the scroll position for each page.
   return (
     <ScrollColumn key={page.id} testID={`settings-content-${page.id}`}>
-      {storageStatus !== 'OK' && <DeviceNoticeBanner notice={storageStatus} />}
+      {storageStatus !== 'OK' && (
+        <Banner
+          icon={TriangleAlert}
+          surface="dangerTinted"
+          title={t(`clock.notices.${storageStatus}.title`)}
+          message={t(`clock.notices.${storageStatus}.message`)}
+        />
+      )}
       <page.Content />
     </ScrollColumn>
   );

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useRecoilValue } from 'recoil';
-import { RAMADAN } from '../../hijri/hijriCalendar';
 import { LANGUAGE_NAMES } from '../../i18n/locale';
 import { ADHAN_PRAYERS } from '../../prayer/prayerDay';
 import {
@@ -49,7 +48,7 @@ export function useAdhanSummary(): PageSummary {
 
 export function useAlertsSummary(): PageSummary {
   const { t } = useTranslation();
-  const { formatHijriMonth, joinParts } = useFormatter();
+  const { joinParts } = useFormatter();
   const settings = useRecoilValue(settingsAtom);
   const hasMosque = useRecoilValue(mosqueDetailsAtom) !== null;
   const isDenied = useRecoilValue(isNotificationPermissionDeniedAtom);
@@ -58,7 +57,7 @@ export function useAlertsSummary(): PageSummary {
   }
   const activeAlerts = joinParts([
     hasMosque && settings.iqamahAlertMinutes > 0 && t('common.iqamah'),
-    settings.ramadanAlertsOn && formatHijriMonth(RAMADAN),
+    settings.ramadanAlertsOn && t('settings.alerts.ramadanTitle'),
     settings.eventNotifsOn && t('settings.summaries.events'),
   ]);
   return { text: activeAlerts || t('common.off') };

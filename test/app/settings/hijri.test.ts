@@ -75,7 +75,7 @@ describe('the date', () => {
 
   test('is replaced by a notice outside the hijri table', async () => {
     await openPage('hijri', createServices({ now: '1970-01-01T00:03:00Z' }));
-    expect(screen.getByTestId('settings-notice-WRONG_DATE')).toBeVisible();
+    expect(screen.getByTestId('hijri-wrong-date')).toBeVisible();
   });
 });
 

@@ -1,14 +1,13 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
-import { Banner } from '../../../components/ui/Banner';
+import { Linking } from 'react-native';
 import { CardGroup } from '../../../components/ui/CardGroup';
 import { Dialog } from '../../../components/ui/Dialog';
 import { Icon } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
 import { useFormatter } from '../../../state/LocaleProvider';
+import { DialogError } from '../DialogError';
 import { formatLicense, LICENSE_URLS, type Credit } from './credits';
 
 function CreditDialog({
@@ -39,12 +38,7 @@ function CreditDialog({
       onClose={onClose}
       actions={
         hasOpenFailed && (
-          <Banner
-            icon={TriangleAlert}
-            surface="dangerTinted"
-            message={t('settings.about.credit.openFailed')}
-            style={styles.banner}
-          />
+          <DialogError message={t('settings.about.credit.openFailed')} />
         )
       }
       testID="credit-dialog"
@@ -107,5 +101,3 @@ export function CreditGroup({
     </>
   );
 }
-
-const styles = StyleSheet.create({ banner: { flex: 1 } });

@@ -14,6 +14,7 @@ import { useAdhanPrefs } from './useAdhanPrefs';
 import { useVoiceLabel } from './useVoiceChoices';
 import { VoiceDialog } from './VoiceDialog';
 
+const VOLUME_RANGE_PERCENT = { min: 0, max: 100 };
 const VOLUME_STEP_PERCENT = 5;
 
 /** Half of `volume`, rounded up to a step of the slider. */
@@ -41,13 +42,14 @@ function VolumeRow({
 }: VolumeRowProps) {
   const { t } = useTranslation();
   const percent = Math.round(volume * 100);
-  // A slider needs a range of at least one step.
+  // The slider requires `upperLimit` to be above its minimum.
   const maxPercent = Math.max(Math.round(maxVolume * 100), VOLUME_STEP_PERCENT);
   return (
     <SliderRow
       value={percent}
       valueText={t('common.percent', { value: percent })}
-      range={{ min: 0, max: maxPercent }}
+      range={VOLUME_RANGE_PERCENT}
+      upperLimit={maxPercent}
       step={VOLUME_STEP_PERCENT}
       onChange={nextPercent => onChange(nextPercent / 100)}
       {...rowProps}

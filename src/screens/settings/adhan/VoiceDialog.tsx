@@ -1,14 +1,12 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import {
   MAX_IMPORT_MEGABYTES,
   type ImportFailure,
 } from '../../../audio/voiceImport';
 import type { VoiceKind } from '../../../audio/voices';
-import { Banner } from '../../../components/ui/Banner';
 import { CardGroup } from '../../../components/ui/CardGroup';
 import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
 import { Dialog } from '../../../components/ui/Dialog';
@@ -16,6 +14,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
 import { useRuntime } from '../../../state/runtimeContext';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { DialogError } from '../DialogError';
 import { useVoiceChoices, type VoiceChoice } from './useVoiceChoices';
 import { VoiceRow } from './VoiceRow';
 
@@ -38,19 +37,6 @@ function ImportRow({ isBusy, onPress }: { isBusy: boolean; onPress(): void }) {
       trailing={isBusy && <ActivityIndicator color={colors.accent} />}
       onPress={isBusy ? undefined : onPress}
       testID="import-voice"
-    />
-  );
-}
-
-function FailureBanner({ failure }: { failure: Failure }) {
-  const { t } = useTranslation();
-  return (
-    <Banner
-      icon={TriangleAlert}
-      surface="dangerTinted"
-      message={t(`settings.voices.failures.${failure}`, IMPORT_LIMITS)}
-      style={styles.banner}
-      testID="voice-failure"
     />
   );
 }
@@ -120,7 +106,14 @@ export function VoiceDialog({
     <Dialog
       title={title}
       onClose={onClose}
-      actions={failure && <FailureBanner failure={failure} />}
+      actions={
+        failure && (
+          <DialogError
+            message={t(`settings.voices.failures.${failure}`, IMPORT_LIMITS)}
+            testID="voice-failure"
+          />
+        )
+      }
       testID="voice-dialog"
     >
       <CardGroup
@@ -146,5 +139,3 @@ export function VoiceDialog({
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ banner: { flex: 1 } });

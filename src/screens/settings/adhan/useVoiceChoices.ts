@@ -1,13 +1,15 @@
+import type { TFunction } from 'i18next';
+import { truncate } from 'lodash-es';
 import { useTranslation } from 'react-i18next';
 import { useRecoilValue } from 'recoil';
 import type { VoiceOption } from '../../../audio/voiceLibrary';
 import { BUNDLED_VOICES, type VoiceKind } from '../../../audio/voices';
 import { CHIME_VOICE_ID } from '../../../settings/adhanPrefs';
 import { importedVoicesAtom } from '../../../state/atoms';
-import { useFormatter } from '../../../state/LocaleProvider';
 import { useRuntime } from '../../../state/runtimeContext';
-import { SECOND_MS } from '../../../time/durations';
-import type { TFunction } from 'i18next';
+import { SECOND_MS, splitDuration } from '../../../time/durations';
+
+const MAX_LABEL_LENGTH = 32;
 
 export interface VoiceChoice extends VoiceOption {
   description: string;
@@ -24,10 +26,17 @@ export function getVoiceName(
   return namesById[id] ?? title;
 }
 
+/** With units, because "3:16" beside a prayer's name would read as its time. */
+function formatRecordingDuration(t: TFunction, durationSec: number): string {
+  const { minutes, seconds } = splitDuration(durationSec * SECOND_MS);
+  return minutes > 0
+    ? t('settings.voices.minutesAndSeconds', { minutes, seconds })
+    : t('settings.voices.seconds', { seconds });
+}
+
 /** The voices of one `kind` with their texts, then the chime unless `kind` is DUA. */
 export function useVoiceChoices(kind: VoiceKind): VoiceChoice[] {
   const { t } = useTranslation();
-  const { formatTimer } = useFormatter();
   const { voices } = useRuntime();
   // Subscribes to the store that `listVoices` reads.
   useRecoilValue(importedVoicesAtom);
@@ -38,7 +47,7 @@ export function useVoiceChoices(kind: VoiceKind): VoiceChoice[] {
       return t('settings.voices.imported');
     }
     return isAvailable
-      ? formatTimer(bundledVoice.durationSec * SECOND_MS)
+      ? formatRecordingDuration(t, bundledVoice.durationSec)
       : t('settings.voices.notIncluded');
   }
 
@@ -61,5 +70,7 @@ export function useVoiceChoices(kind: VoiceKind): VoiceChoice[] {
 export function useVoiceLabel(kind: VoiceKind, voiceId: string): string {
   const { t } = useTranslation();
   const voice = useVoiceChoices(kind).find(({ id }) => id === voiceId);
-  return voice?.isAvailable ? voice.title : t('settings.voices.missing');
+  return voice?.isAvailable
+    ? truncate(voice.title, { length: MAX_LABEL_LENGTH, omission: '…' })
+    : t('settings.voices.missing');
 }

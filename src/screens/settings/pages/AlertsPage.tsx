@@ -7,7 +7,6 @@ import { Banner } from '../../../components/ui/Banner';
 import { CardGroup } from '../../../components/ui/CardGroup';
 import { Icon } from '../../../components/ui/Icon';
 import { ListRow, SwitchRow } from '../../../components/ui/ListRow';
-import { RAMADAN } from '../../../hijri/hijriCalendar';
 import { isEventEnabled, ISLAMIC_EVENTS } from '../../../hijri/islamicEvents';
 import { RAMADAN_STAGES } from '../../../ramadan/stages';
 import { IQAMAH_ALERT_RANGE } from '../../../settings/settings';
@@ -15,7 +14,6 @@ import {
   isNotificationPermissionDeniedAtom,
   mosqueDetailsAtom,
 } from '../../../state/atoms';
-import { useFormatter } from '../../../state/LocaleProvider';
 import { useRuntime } from '../../../state/runtimeContext';
 import { SliderRow } from '../ControlRows';
 import { useSettings } from '../useSettings';
@@ -56,10 +54,9 @@ function IqamahGroup() {
 
 function RamadanGroup() {
   const { t } = useTranslation();
-  const { formatHijriMonth } = useFormatter();
   const [settings, updateSettings] = useSettings();
   return (
-    <CardGroup title={formatHijriMonth(RAMADAN)}>
+    <CardGroup title={t('settings.alerts.ramadanTitle')}>
       <SwitchRow
         title={t('settings.alerts.ramadan')}
         subtitle={t('settings.alerts.ramadanHint', {

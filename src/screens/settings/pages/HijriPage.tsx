@@ -1,13 +1,14 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { useRecoilValue } from 'recoil';
 import { CardGroup } from '../../../components/ui/CardGroup';
 import { ListRow } from '../../../components/ui/ListRow';
+import { StateMessage } from '../../../components/ui/StateMessage';
 import { Stepper } from '../../../components/ui/Stepper';
 import { HIJRI_OFFSET_RANGE } from '../../../settings/settings';
 import { scheduleAtom } from '../../../state/atoms';
 import { useFormatter } from '../../../state/LocaleProvider';
 import { hijriTodaySelector } from '../../../state/settingsSelectors';
-import { DeviceNoticeBanner } from '../DeviceNoticeBanner';
 import { MonthLengthGroup } from '../hijri/MonthLengthGroup';
 import { UpcomingEvents } from '../hijri/UpcomingEvents';
 import { SkyHeader } from '../SkyHeader';
@@ -48,7 +49,14 @@ export function HijriPage() {
   const { date } = useRecoilValue(scheduleAtom);
   const today = useRecoilValue(hijriTodaySelector);
   if (!today) {
-    return <DeviceNoticeBanner notice="WRONG_DATE" />;
+    return (
+      <StateMessage
+        icon={CalendarX}
+        title={t('clock.notices.WRONG_DATE.title')}
+        message={t('clock.notices.WRONG_DATE.message')}
+        testID="hijri-wrong-date"
+      />
+    );
   }
   const dateText = formatDate(date, { weekday: 'long' });
   const isAfterMaghrib = today.date > date;
