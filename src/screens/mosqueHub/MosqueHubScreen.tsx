@@ -84,6 +84,7 @@ const useStyles = createThemedStyles(({ isCompact, isPortrait, fontScale }) => {
   const gap = isCompact ? SPACE.lg : SPACE.xl;
   return {
     caption: {
+      display: isCompact && isPortrait ? 'none' : 'flex',
       maxWidth: (isCompact ? 160 : 200) * fontScale,
       alignItems: 'flex-end',
     },

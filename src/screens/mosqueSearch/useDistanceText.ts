@@ -4,11 +4,11 @@ import { useRecoilValue } from 'recoil';
 import type { MosqueSummary } from '../../../contract/mosque';
 import { getDistanceKm } from '../../location/coordinates';
 import { settingsAtom } from '../../state/atoms';
+import { useFormatter } from '../../state/LocaleProvider';
 import { useHomeCoordinates } from './useHomeCoordinates';
 
 const KM_PER_MILE = 1.609344;
 const MILE_COUNTRY_CODES = ['GB', 'US'];
-const ARABIC_DECIMAL_SEPARATOR = '٫';
 
 /**
  * The distance from the home, in the unit of its country's road signs. It is computed here,
@@ -19,7 +19,8 @@ export function useDistanceText({
   lng,
 }: MosqueSummary): string | undefined {
   const { t } = useTranslation();
-  const { countryCode, digitSystem } = useRecoilValue(settingsAtom);
+  const { formatDecimal } = useFormatter();
+  const { countryCode } = useRecoilValue(settingsAtom);
   const home = useHomeCoordinates();
   if (!home) {
     return undefined;
@@ -27,14 +28,7 @@ export function useDistanceText({
   const usesMiles = MILE_COUNTRY_CODES.includes(countryCode ?? '');
   const distanceKm = getDistanceKm(home, { latitude: lat, longitude: lng });
   const distance = usesMiles ? distanceKm / KM_PER_MILE : distanceKm;
-  const separator =
-    digitSystem === 'WESTERN'
-      ? t('mosque.distance.decimalSeparator')
-      : ARABIC_DECIMAL_SEPARATOR;
   return t(usesMiles ? 'mosque.distance.miles' : 'mosque.distance.kilometres', {
-    distance: String(round(distance, distance < 10 ? 1 : 0)).replace(
-      '.',
-      separator,
-    ),
+    distance: formatDecimal(round(distance, distance < 10 ? 1 : 0)),
   });
 }

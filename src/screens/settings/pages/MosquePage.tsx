@@ -24,6 +24,7 @@ const SYNC_ICONS = {
   FRESH: CircleCheck,
   STALE: CloudAlert,
   ERROR: CloudAlert,
+  FAILED: CloudAlert,
   OFFLINE: CloudOff,
 };
 
