@@ -7,6 +7,7 @@ import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow, SwitchRow } from '../../../components/ui/ListRow';
 import { Switch } from '../../../components/ui/Switch';
 import { ADHAN_PRAYERS } from '../../../prayer/prayerDay';
+import { useFormatter } from '../../../state/LocaleProvider';
 import { useRuntime } from '../../../state/runtimeContext';
 import { SliderRow } from '../ControlRows';
 import { useSettings } from '../useSettings';
@@ -59,6 +60,7 @@ function VolumeRow({
 
 function DuaRow() {
   const { t } = useTranslation();
+  const { joinParts } = useFormatter();
   const [settings, updateSettings] = useSettings();
   const [prefs, updatePrefs] = useAdhanPrefs();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -69,8 +71,7 @@ function DuaRow() {
     <>
       <ListRow
         title={title}
-        subtitle={t('settings.adhan.duaHint')}
-        value={isOn ? voiceLabel : t('common.off')}
+        subtitle={joinParts([isOn && voiceLabel, t('settings.adhan.duaHint')])}
         onPress={() => setIsDialogOpen(true)}
         accessory={
           <Switch

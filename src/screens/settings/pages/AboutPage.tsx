@@ -7,7 +7,6 @@ import { CRESCENT_ELONGATION_DEG } from '../../../components/sky/Moon';
 import { CardGroup } from '../../../components/ui/CardGroup';
 import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
-import { useFormatter } from '../../../state/LocaleProvider';
 import { useRuntime } from '../../../state/runtimeContext';
 import { CreditGroup } from '../about/CreditGroup';
 import {
@@ -26,8 +25,8 @@ const PRIVACY_TOPICS = [
 
 export function AboutPage() {
   const { t } = useTranslation();
-  const { formatDigits } = useFormatter();
-  const version = formatDigits(useRuntime().services.build.version);
+  // The version keeps Western digits: its dots would read as Arabic-Indic zeros.
+  const { version } = useRuntime().services.build;
   return (
     <>
       <CardGroup>

@@ -21,8 +21,7 @@ function OffsetRow() {
   const offsetText =
     offset === 0
       ? t('settings.hijri.noOffset')
-      : t('settings.hijri.offsetDays', {
-          sign: offset > 0 ? '+' : '−',
+      : t(`settings.hijri.${offset > 0 ? 'daysAhead' : 'daysBehind'}`, {
           count: Math.abs(offset),
         });
   return (
