@@ -3,13 +3,13 @@ import { formatUtcOffset, listTimezones } from '../time/zones';
 import { searchCities } from './searchCities';
 import { matchesPrefixes, toSearchWords } from './searchText';
 
-/** Every half hour, and the quarter-hour offsets of Nepal, Eucla and the Chatham Islands. */
+/** The offsets in use that are not whole hours. */
+const FRACTIONAL_OFFSET_HOURS = [
+  -9.5, -3.5, -2.5, 3.5, 4.5, 5.5, 5.75, 6.5, 8.75, 9.5, 10.5, 12.75, 13.75,
+];
 const FIXED_OFFSET_MINUTES = [
-  ...range(-12, 14.5, 0.5),
-  5.75,
-  8.75,
-  12.75,
-  13.75,
+  ...range(-12, 15),
+  ...FRACTIONAL_OFFSET_HOURS,
 ].map(hours => hours * 60);
 
 const getZoneKeywords = memoize(toSearchWords);

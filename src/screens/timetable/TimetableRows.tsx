@@ -14,10 +14,10 @@ import { useFormatter } from '../../state/LocaleProvider';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { RADII, SPACE } from '../../theme/tokens';
 import { FRIDAY, getWeekday } from '../../time/calendarDates';
+import type { TableLayout } from './useTableLayout';
 
 interface RowProps {
-  /** Whether the two dates are side by side. */
-  isWide: boolean;
+  layout: TableLayout;
 }
 
 interface DayRowProps extends RowProps {
@@ -25,36 +25,36 @@ interface DayRowProps extends RowProps {
   isToday: boolean;
 }
 
-function ColumnTitle({ children }: { children: string }) {
-  return (
-    <AppText variant="caption" weight="SemiBold" tone="secondary">
-      {children}
-    </AppText>
-  );
-}
-
 /** Hidden from screen readers, because each day's label names its prayers. */
-export function HeaderRow({ isWide }: RowProps) {
+export function HeaderRow({ layout: { isWide, titleSize } }: RowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const titleProps = {
+    size: titleSize,
+    weight: 'SemiBold',
+    tone: 'secondary',
+  } as const;
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
       <View style={isWide ? styles.wideDates : styles.stackedDates}>
         <View style={isWide && styles.gregorianColumn}>
-          <ColumnTitle>{t('timetable.date')}</ColumnTitle>
+          <AppText {...titleProps}>{t('timetable.date')}</AppText>
         </View>
-        {isWide && <ColumnTitle>{t('timetable.hijriDate')}</ColumnTitle>}
+        {isWide && (
+          <AppText {...titleProps}>{t('timetable.hijriDate')}</AppText>
+        )}
       </View>
       {PRAYER_NAMES.map(prayer => (
         <FitToWidth key={prayer} style={styles.timeCell}>
-          <ColumnTitle>{t(`common.prayers.${prayer}`)}</ColumnTitle>
+          <AppText {...titleProps}>{t(`common.prayers.${prayer}`)}</AppText>
         </FitToWidth>
       ))}
     </View>
   );
 }
 
-export function DayRow({ day, isToday, isWide }: DayRowProps) {
+export function DayRow({ day, isToday, layout }: DayRowProps) {
+  const { isWide, titleSize, dateSize, detailSize, timeSize } = layout;
   const { t } = useTranslation();
   const { formatDate, formatHijriDate, formatTime, formatTimeParts } =
     useFormatter();
@@ -88,21 +88,18 @@ export function DayRow({ day, isToday, isWide }: DayRowProps) {
     >
       <View style={isWide ? styles.wideDates : styles.stackedDates}>
         <View style={[styles.gregorianDate, isWide && styles.gregorianColumn]}>
-          <AppText weight={weight} tone={tone}>
+          <AppText size={dateSize} weight={weight} tone={tone}>
             {formatDate(day.date, { weekday: 'short' })}
           </AppText>
           {isToday && (
             <View style={styles.badge}>
-              <AppText variant="caption" weight="SemiBold" tone="onAccent">
+              <AppText size={titleSize} weight="SemiBold" tone="onAccent">
                 {t('calendar.today')}
               </AppText>
             </View>
           )}
         </View>
-        <AppText
-          variant={isWide ? 'body' : 'caption'}
-          tone={isToday ? 'accent' : 'secondary'}
-        >
+        <AppText size={detailSize} tone={isToday ? 'accent' : 'secondary'}>
           {formatHijriDate(day, { withYear: false })}
         </AppText>
       </View>
@@ -110,21 +107,12 @@ export function DayRow({ day, isToday, isWide }: DayRowProps) {
         <View key={prayer} style={[styles.timeCell, styles.time]}>
           <View style={styles.timeMargin}>
             {isEstimated(prayer) && (
-              <AppText
-                variant={isWide ? 'body' : 'caption'}
-                weight="SemiBold"
-                tone="accent"
-              >
+              <AppText size={detailSize} weight="SemiBold" tone="accent">
                 {ESTIMATE_MARK}
               </AppText>
             )}
           </View>
-          <AppText
-            variant={isWide ? 'heading' : 'body'}
-            weight={weight}
-            tone={tone}
-            isTabular
-          >
+          <AppText size={timeSize} weight={weight} tone={tone} isTabular>
             {formatTimeParts(getPrayerTime(day, prayer)).digits}
           </AppText>
           <View style={styles.timeMargin} />

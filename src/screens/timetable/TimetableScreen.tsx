@@ -1,6 +1,6 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 import { ESTIMATE_MARK } from '../../components/location/PrayerTimeText';
 import { AppText } from '../../components/ui/AppText';
@@ -10,12 +10,10 @@ import { StateMessage } from '../../components/ui/StateMessage';
 import { scheduleAtom, settingsAtom } from '../../state/atoms';
 import { useFormatter } from '../../state/LocaleProvider';
 import { placeNameSelector } from '../../state/selectors';
-import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
+import { createThemedStyles } from '../../theme/ThemeProvider';
 import { SPACE } from '../../theme/tokens';
 import { DayRow, HeaderRow } from './TimetableRows';
-
-/** From this width, at the default font scale, the hijri date has a column of its own. */
-const WIDE_TABLE_WIDTH = 1180;
+import { useTableLayout } from './useTableLayout';
 
 export function TimetableScreen() {
   const { t } = useTranslation();
@@ -24,8 +22,7 @@ export function TimetableScreen() {
   const { days, date: today } = useRecoilValue(scheduleAtom);
   const { method, latitude } = useRecoilValue(settingsAtom);
   const placeName = useRecoilValue(placeNameSelector);
-  const { fontScale } = useTheme();
-  const isWide = useWindowDimensions().width >= WIDE_TABLE_WIDTH * fontScale;
+  const layout = useTableLayout();
 
   if (days.length === 0) {
     const textKey =
@@ -56,7 +53,7 @@ export function TimetableScreen() {
     >
       <View style={styles.content}>
         <Card style={styles.table}>
-          <HeaderRow isWide={isWide} />
+          <HeaderRow layout={layout} />
           <Divider />
           <FlatList
             data={days}
@@ -64,7 +61,7 @@ export function TimetableScreen() {
             initialNumToRender={days.length}
             ItemSeparatorComponent={Divider}
             renderItem={({ item: day }) => (
-              <DayRow day={day} isToday={day.date === today} isWide={isWide} />
+              <DayRow day={day} isToday={day.date === today} layout={layout} />
             )}
           />
         </Card>
