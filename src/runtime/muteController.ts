@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isSamePrayer, type Alert, type DatedPrayer } from '../alerts/alert';
+import { isSamePrayer, type Alert } from '../alerts/alert';
 import {
   findLastMutedPrayer,
   hasMuteEnded,

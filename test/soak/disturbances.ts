@@ -45,6 +45,7 @@ const DISTURBANCES = {
     },
   },
   clockJump: {
+    movesClock: true,
     resource: 'clock',
     durationsMs: [2 * SECOND_MS, 5 * MINUTE_MS, 3 * HOUR_MS],
     async start({ runTick }, pickOne) {
@@ -65,15 +66,15 @@ const DISTURBANCES = {
     },
   },
   suspension: {
+    movesClock: true,
     resource: 'lifecycle',
     durationsMs: [0],
-    async start({ services, runTick }, pickOne) {
-      services.lifecycle.setForeground(false);
-      await runTick(pickOne([20 * SECOND_MS, 62 * SECOND_MS, 5 * HOUR_MS]));
-    },
+    start: ({ suspendFor }, pickOne) =>
+      suspendFor(pickOne([20 * SECOND_MS, 62 * SECOND_MS, 5 * HOUR_MS])),
   },
   // A restart while writes fail would rightly lose the unsaved setting.
   restart: {
+    movesClock: true,
     resource: 'storage',
     durationsMs: [0],
     start: ({ restartAfter }, pickOne) =>
@@ -125,16 +126,30 @@ export function createDisturber(simulation, seed) {
   const counts = mapValues(DISTURBANCES, () => 0);
   let uptimeMs = 0;
 
+  /** An action that moves the clock applies its own changes, and verifies the result. */
+  async function runAction(action, movesClock) {
+    if (movesClock) {
+      return action();
+    }
+    let result;
+    await simulation.applyChange(() => (result = action()));
+    return result;
+  }
+
   function reserveResource(resource, durationMs, end) {
     activeByResource.set(resource, { expiryMs: uptimeMs + durationMs, end });
   }
 
   async function startDisturbance(name) {
-    const { resource, durationsMs, start } = DISTURBANCES[name];
+    const { resource, durationsMs, movesClock, start } = DISTURBANCES[name];
     if (!activeByResource.has(resource)) {
       counts[name] += 1;
-      const end = await start(simulation, pickOne);
-      reserveResource(resource, pickOne(durationsMs), end);
+      const end = await runAction(() => start(simulation, pickOne), movesClock);
+      reserveResource(
+        resource,
+        pickOne(durationsMs),
+        end && (() => runAction(end, movesClock)),
+      );
     }
   }
 

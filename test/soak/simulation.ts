@@ -44,8 +44,28 @@ function trackSubscribers(store) {
   return listeners;
 }
 
+/** Runs the runtime without React. A test of the whole app passes a host that renders it. */
+const HEADLESS_HOST = {
+  async launchApp(services) {
+    const runtime = await startRuntime(services);
+    runtime.display.setClockVisible(true);
+    await flushPromises();
+    return runtime;
+  },
+  closeApp: runtime => runtime.stop(),
+  applyChange(change) {
+    change();
+    return flushPromises();
+  },
+};
+
 /** Runs the whole runtime on fakes, and compares it with the expectation after each tick. */
-export async function startSimulation({ now, settings, year }) {
+export async function startSimulation({
+  now,
+  settings,
+  year,
+  host = HEADLESS_HOST,
+}) {
   const server = createMosqueServer(year.mosque);
   const services = createHouseholdServices({
     now,
@@ -63,7 +83,8 @@ export async function startSimulation({ now, settings, year }) {
   const player = createTimedPlayer(audioPlayer);
   const expectation = createExpectation(year);
   let { volume } = settings;
-  let runtime, clockTimeouts;
+  let clockErrorMs = 0;
+  let runtime, clockTimeouts, previousJson;
 
   function verifyState(elapsedMs) {
     const { activeAdhan, activeIqamah, ramadanAlert } = runtime.alerts;
@@ -90,17 +111,20 @@ export async function startSimulation({ now, settings, year }) {
       isKeptAwake: display.state.isKeptAwake,
     };
     // `expect` is too slow to call on each of a year's ticks.
-    if (JSON.stringify(actual) !== JSON.stringify(expected)) {
+    const expectedJson = JSON.stringify(expected);
+    if (JSON.stringify(actual) !== expectedJson) {
       const instant = new Date(clock.getNow()).toISOString();
       expect({ [instant]: actual }).toEqual({ [instant]: expected });
+    }
+    if (expectedJson !== previousJson) {
+      previousJson = expectedJson;
+      host.verifyScreen?.(expected);
     }
   }
 
   async function launchRuntime() {
-    runtime = await startRuntime(services);
+    runtime = await host.launchApp(services);
     clockTimeouts = trackSubscribers(runtime.now);
-    runtime.display.setClockVisible(true);
-    await flushPromises();
     verifyState(0);
   }
 
@@ -110,25 +134,36 @@ export async function startSimulation({ now, settings, year }) {
     services,
     server,
     player,
+    year,
+    applyChange: host.applyChange,
     getRuntime: () => runtime,
+    getTrueNow: () => clock.getNow() - clockErrorMs,
     getClockTimeoutCount: () => clockTimeouts.size,
     listFiredAlerts: expectation.listFiredAlerts,
     setVolume(nextVolume) {
       volume = nextVolume;
       runtime.settings.update({ volume });
     },
-    /** Lets `elapsedMs` pass, sets the system clock by a further `jumpMs`, and ticks once in the foreground. */
+    /** Lets `elapsedMs` pass, sets the system clock by a further `jumpMs`, and ticks once. */
     async runTick(elapsedMs, jumpMs = 0) {
-      player.advancePlayback(elapsedMs);
-      clock.stepBy(elapsedMs + jumpMs);
-      if (!services.lifecycle.isForeground()) {
-        services.lifecycle.setForeground(true);
-      }
-      await flushPromises();
+      clockErrorMs += jumpMs;
+      await host.applyChange(() => {
+        player.advancePlayback(elapsedMs);
+        clock.stepBy(elapsedMs + jumpMs);
+      });
       verifyState(elapsedMs);
     },
+    async suspendFor(durationMs) {
+      await host.applyChange(() => {
+        services.lifecycle.setForeground(false);
+        player.advancePlayback(durationMs);
+        clock.stepBy(durationMs);
+        services.lifecycle.setForeground(true);
+      });
+      verifyState(durationMs);
+    },
     async restartAfter(downtimeMs) {
-      runtime.stop();
+      await host.closeApp(runtime);
       await audioPlayer.stop();
       expectation.applyRestart();
       clock.stepBy(downtimeMs);

@@ -1,15 +1,9 @@
-import {
-  clamp,
-  countBy,
-  sortBy,
-  sortedLastIndex,
-  sumBy,
-  without,
-} from 'lodash-es';
+import { countBy, sumBy, without } from 'lodash-es';
 import { addDays } from '../../src/time/calendarDates';
-import { MINUTE_MS, SECOND_MS } from '../../src/time/durations';
+import { MINUTE_MS } from '../../src/time/durations';
 import { createDisturber, DISTURBANCE_NAMES } from './disturbances';
 import { createExpectedYear } from './expectedYear';
+import { runSimulation } from './runSimulation';
 import { startSimulation } from './simulation';
 
 const SEED = Number(process.env.SOAK_SEED ?? 1448);
@@ -25,28 +19,11 @@ const LAST_RESTART_DAY = 120;
 /** By this day V8 has freed what Jest's start left behind, which would offset a leak. */
 const BASELINE_DAY = 200;
 
-/** The clock steps by the second this close to an expected instant. */
-const SECOND_WINDOW_MS = 4 * SECOND_MS;
-
-/** It then steps by the minute for as long as an overlay can last. */
-const MINUTE_WINDOW_MS = 7 * MINUTE_MS;
-const IDLE_STEP_MS = 7 * MINUTE_MS;
-
 const MAX_HEAP_GROWTH_BYTES = 1_000_000;
 const MAX_STORAGE_GROWTH_BYTES = 2000;
 
 /** 08:00 UTC is far from any alert in either city on the two days that are measured. */
 const getDayInstant = dayIndex => `${addDays(START_DATE, dayIndex)}T08:00Z`;
-
-function getStepMs(expectedInstants, now) {
-  const index = sortedLastIndex(expectedInstants, now - SECOND_WINDOW_MS);
-  const isIdle = now - expectedInstants[index - 1] > MINUTE_WINDOW_MS;
-  return clamp(
-    expectedInstants[index] - SECOND_WINDOW_MS - now,
-    SECOND_MS,
-    isIdle ? IDLE_STEP_MS : MINUTE_MS,
-  );
-}
 
 function measureResources({ services, getClockTimeoutCount }) {
   const { clock, audioPlayer, lifecycle, connectivity, storage } = services;
@@ -71,34 +48,19 @@ async function runYear(settings) {
     addDays(START_DATE, -MARGIN_DAY_COUNT),
     DAY_COUNT + 2 * MARGIN_DAY_COUNT,
   );
-  const expectedInstants = sortBy(
-    year.alerts.flatMap(alert => [alert.dueAt, alert.targetTime]),
-  );
   const simulation = await startSimulation({
     now: getDayInstant(0),
     settings,
     year,
   });
-  const { clock } = simulation.services;
   const disturber = createDisturber(simulation, SEED);
 
-  async function runUntilDay(dayIndex, disturbanceNames) {
-    const endInstant = Date.parse(getDayInstant(dayIndex));
-    while (clock.getNow() < endInstant) {
-      const stepMs = getStepMs(expectedInstants, clock.getNow());
-      await simulation.runTick(stepMs);
-      // Most disturbances start within seconds of an alert, where they can do harm.
-      const probability = stepMs === SECOND_MS ? 0.04 : 0.004;
-      const actions = disturber.listDueActions(
-        stepMs,
-        probability,
-        disturbanceNames,
-      );
-      for (const runAction of actions) {
-        await runAction();
-      }
-    }
-  }
+  const runUntilDay = (dayIndex, disturbanceNames) =>
+    runSimulation(simulation, {
+      until: getDayInstant(dayIndex),
+      disturber,
+      disturbanceNames,
+    });
 
   /** The last day is undisturbed, so that both measurements find the app at rest. */
   async function runAndMeasure(dayIndex) {
