@@ -3,7 +3,7 @@ import { SkyGradient } from '../../../src/components/sky/SkyGradient';
 import { THEME_IDS } from '../../../src/settings/settings';
 import { getPalette } from '../../../src/theme/palettes';
 import { SKY_PALETTES } from '../../../src/theme/skyPalettes';
-import { pressTestIds, restartApp } from '../../support/renderApp';
+import { pressTestIds } from '../../support/renderApp';
 import {
   createServices,
   moveSlider,
