@@ -40,5 +40,5 @@ export function MosqueSearchScreen() {
 }
 
 const styles = StyleSheet.create({
-  headerBar: { flexGrow: 1, width: 260, paddingVertical: SPACE.sm },
+  headerBar: { flexGrow: 1, width: 320, paddingVertical: SPACE.sm },
 });
