@@ -6,6 +6,7 @@ import { useFormatter } from '../../state/LocaleProvider';
 import { AppText, type AppTextProps } from '../ui/AppText';
 
 export const ESTIMATE_MARK = '≈';
+const MARK_SCALE = 0.75;
 
 interface PrayerTimeTextProps extends AppTextProps {
   day: PrayerDay;
@@ -23,7 +24,11 @@ export function PrayerTimeText({
   return (
     <View style={styles.row}>
       {day.estimatedPrayers.includes(prayer) && (
-        <AppText tone={textProps.tone} aria-label={t('clock.estimated')}>
+        <AppText
+          size={textProps.size && textProps.size * MARK_SCALE}
+          tone={textProps.tone}
+          aria-label={t('clock.estimated')}
+        >
           {ESTIMATE_MARK}
         </AppText>
       )}

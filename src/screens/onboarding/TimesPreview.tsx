@@ -21,7 +21,13 @@ export function TimesPreview() {
   if (!today) {
     return (
       <View style={styles.card}>
-        <AppText role="alert" variant="label" tone="sky" isCentered>
+        <AppText
+          role="alert"
+          variant="label"
+          tone="sky"
+          isCentered
+          style={styles.notice}
+        >
           {t('clock.notices.WRONG_DATE.title')}
         </AppText>
       </View>
@@ -40,6 +46,7 @@ export function TimesPreview() {
 }
 
 const useStyles = createThemedStyles(({ colors, isCompact }) => ({
+  notice: { paddingHorizontal: SPACE.md },
   card: {
     gap: isCompact ? SPACE.sm : SPACE.lg,
     paddingHorizontal: isCompact ? SPACE.xs : SPACE.md,

@@ -9,6 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { scheduleAtom, settingsAtom } from '../../state/atoms';
 import { useFormatter } from '../../state/LocaleProvider';
+import { useRuntime } from '../../state/runtimeContext';
 import { placeNameSelector } from '../../state/selectors';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { SPACE } from '../../theme/tokens';
@@ -22,6 +23,7 @@ export function TimetableScreen() {
   const { days, date: today } = useRecoilValue(scheduleAtom);
   const { method, latitude } = useRecoilValue(settingsAtom);
   const placeName = useRecoilValue(placeNameSelector);
+  const { preferences } = useRuntime().services;
   const layout = useTableLayout();
 
   if (days.length === 0) {
@@ -33,6 +35,14 @@ export function TimetableScreen() {
           icon={CalendarX}
           title={t(`${textKey}.title`)}
           message={t(`${textKey}.message`)}
+          action={
+            latitude === null
+              ? undefined
+              : {
+                  label: t('common.openSystemSettings'),
+                  onPress: () => preferences.openSystemSettings(),
+                }
+          }
         />
       </Screen>
     );
