@@ -1,3 +1,4 @@
+import { createRecordingItem } from '../../src/mosque/audioItems';
 import { HOUR_MS } from '../../src/time/durations';
 import { SAMPLE_MOSQUE_IDS } from '../mosque/sampleMosques';
 import type { Scenario, Scenarios } from './scenario';
@@ -18,12 +19,7 @@ const playFirstRecording: Scenario['runSteps'] = ({ runtime }) => {
   const details = runtime.mosque.details.get();
   const recording = details?.recordings[0];
   if (details && recording) {
-    runtime.audio.playMosqueAudio({
-      ...recording,
-      mosqueName: details.name,
-      url: recording.audioUrl,
-      isLive: false,
-    });
+    runtime.audio.playMosqueAudio(createRecordingItem(recording, details.name));
   }
 };
 

@@ -11,6 +11,7 @@ import {
   type AudioClip,
 } from '../audio/voices';
 import { createI18n } from '../i18n/createI18n';
+import { getSalahName } from '../i18n/salahName';
 import { ADHAN_PRAYERS } from '../prayer/prayerDay';
 import { CHIME_VOICE_ID } from '../settings/adhanPrefs';
 import type { RecordDefinition } from '../storage/recordFormat';
@@ -107,7 +108,7 @@ export async function startAdhanAnnouncer(
     audio.playSound({
       kind: 'ADHAN',
       clips,
-      title: createI18n(core.locale.get()).t(`common.prayers.${prayer}`),
+      title: getSalahName(createI18n(core.locale.get()).t, prayer),
       getVolume: settings => getVoiceVolume(getVoiceKind(prayer), settings),
       onClipStart(clipIndex) {
         if (clipIndex > 0) {

@@ -126,6 +126,7 @@ const useStyles = createThemedStyles(({ colors, isCompact }) => {
     panel: {
       width: '100%',
       maxWidth: 600,
+      maxHeight: 860,
       flexShrink: 1,
       marginTop: isCompact ? SPACE.sm : SPACE.xxl,
       marginBottom: isCompact ? 0 : SPACE.xxl,

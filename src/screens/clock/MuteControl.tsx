@@ -9,6 +9,7 @@ import { CardGroup } from '../../components/ui/CardGroup';
 import { Dialog } from '../../components/ui/Dialog';
 import { IconButton } from '../../components/ui/IconButton';
 import { RadioRow } from '../../components/ui/ListRow';
+import { getSalahName } from '../../i18n/salahName';
 import { minuteAtom, muteAtom, scheduleAtom } from '../../state/atoms';
 import { useFormatter } from '../../state/LocaleProvider';
 import { useRuntime } from '../../state/runtimeContext';
@@ -62,7 +63,7 @@ function MuteDialog({ onClose }: { onClose(): void }) {
             key={scope}
             title={t(`clock.mute.${scope}`)}
             subtitle={t('clock.mute.resumes', {
-              prayer: t(`common.prayers.${prayer}`),
+              prayer: getSalahName(t, prayer),
               time: formatTime(endsAt),
             })}
             isSelected={scope === selectedScope}

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { getSalahName } from '../../i18n/salahName';
 import type { IqamahEntry } from '../../mosque/iqamah';
 
 /** "Dhuhr iqamah in", to stand before a duration. */
@@ -7,6 +8,6 @@ export function getIqamahHeading(
   { prayer, jumuah }: IqamahEntry,
 ): string {
   return t('clock.countdown.iqamah', {
-    prayer: t(jumuah ? 'common.jumuah' : `common.prayers.${prayer}`),
+    prayer: jumuah ? t('common.jumuah') : getSalahName(t, prayer),
   });
 }

@@ -10,6 +10,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 import { useRecoilValue } from 'recoil';
 import type { ChipContent } from '../../components/SkyChip';
+import { getSalahName } from '../../i18n/salahName';
 import { describeEvent } from '../../notifications/eventText';
 import { minuteAtom, muteAtom } from '../../state/atoms';
 import {
@@ -94,8 +95,7 @@ function useMosqueChips(): ChipContent[] {
     ({ jumuah }) => formatTimeParts(jumuah.khutbahTime).digits,
   );
   const changedTimes = changes.map(
-    ({ prayer, time }) =>
-      `${t(`common.prayers.${prayer}`)}\u00A0${formatTime(time)}`,
+    ({ prayer, time }) => `${getSalahName(t, prayer)}\u00A0${formatTime(time)}`,
   );
   return compact<ChipContent>([
     countdown && {
@@ -129,7 +129,7 @@ function useMuteChips(): ChipContent[] {
     return [];
   }
   const label = t('clock.mute.active', {
-    prayer: t(`common.prayers.${mute.prayer}`),
+    prayer: getSalahName(t, mute.prayer),
     time: formatTime(mute.endsAt),
   });
   return [{ testID: 'mute-chip', icon: VolumeX, tone: 'gold', label }];

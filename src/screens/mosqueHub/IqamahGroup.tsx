@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 import type { MosqueDetails } from '../../../contract/mosque';
-import { getIqamahName } from '../../components/mosque/iqamahName';
 import { useTimezoneNote } from '../../components/mosque/useTimezoneNote';
 import { AppText } from '../../components/ui/AppText';
 import { CardGroup } from '../../components/ui/CardGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { TimeText } from '../../components/ui/TimeText';
+import { getSalahName } from '../../i18n/salahName';
 import { listIqamahEntries, type IqamahEntry } from '../../mosque/iqamah';
 import { ADHAN_PRAYERS, type AdhanPrayer } from '../../prayer/prayerDay';
 import { getPrayerTime } from '../../prayer/timeline';
@@ -82,7 +82,7 @@ export function IqamahGroup({ details }: { details: MosqueDetails }) {
 
   function getTitle(entry: IqamahEntry): string {
     if (!entry.jumuah) {
-      return getIqamahName(t, entry.prayer);
+      return getSalahName(t, entry.prayer);
     }
     return sessions.length === 1
       ? t('common.jumuah')
@@ -96,7 +96,7 @@ export function IqamahGroup({ details }: { details: MosqueDetails }) {
         <IqamahRow
           key={prayer}
           prayer={prayer}
-          title={getIqamahName(t, prayer)}
+          title={getSalahName(t, prayer)}
         />
       );
     }

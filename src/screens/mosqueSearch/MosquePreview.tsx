@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 import type { MosqueDetails, MosqueSummary } from '../../../contract/mosque';
-import { getIqamahName } from '../../components/mosque/iqamahName';
 import { JumuahGroup } from '../../components/mosque/JumuahGroup';
 import { TimeColumns } from '../../components/mosque/TimeColumns';
 import { useTimezoneNote } from '../../components/mosque/useTimezoneNote';
@@ -16,6 +15,7 @@ import { Button } from '../../components/ui/Button';
 import { CardGroup } from '../../components/ui/CardGroup';
 import { Dialog } from '../../components/ui/Dialog';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
+import { getSalahName } from '../../i18n/salahName';
 import { listIqamahEntries } from '../../mosque/iqamah';
 import { mosqueDetailsAtom, scheduleAtom } from '../../state/atoms';
 import { useFormatter } from '../../state/LocaleProvider';
@@ -29,7 +29,7 @@ function IqamahSummary({ details }: { details: MosqueDetails }) {
   const columns = listIqamahEntries(details, useRecoilValue(scheduleAtom).date)
     .filter(({ jumuah }) => !jumuah)
     .map(({ prayer, time }) => ({
-      label: getIqamahName(t, prayer),
+      label: getSalahName(t, prayer),
       time,
     }));
   if (columns.length === 0) {

@@ -11,6 +11,7 @@ import { SkyChip } from '../../components/SkyChip';
 import { AppText } from '../../components/ui/AppText';
 import { FitToWidth } from '../../components/ui/FitToWidth';
 import { useBackButton } from '../../components/ui/useBackButton';
+import { getSalahName } from '../../i18n/salahName';
 import type { ActiveAdhan } from '../../runtime/alertDispatcher';
 import { iqamahEntriesAtom } from '../../state/atoms';
 import { useFormatter } from '../../state/LocaleProvider';
@@ -49,7 +50,7 @@ function PrayerAnnouncement({
       </AppText>
       <FitToWidth>
         <AppText size={190 * scale} weight="Bold" tone="sky">
-          {t(`common.prayers.${adhan.prayer}`)}
+          {getSalahName(t, adhan.prayer)}
         </AppText>
       </FitToWidth>
       <FitToWidth>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getVoiceKind } from '../../../audio/voices';
 import { Icon } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
+import { getSalahName } from '../../../i18n/salahName';
 import { ADHAN_PRAYERS, type AdhanPrayer } from '../../../prayer/prayerDay';
 import { useAdhanPrefs } from './useAdhanPrefs';
 import { VoiceDialog } from './VoiceDialog';
@@ -46,7 +47,7 @@ export function PrayerVoiceDialog({ prayer, onClose }: PrayerVoiceDialogProps) {
   return (
     <VoiceDialog
       title={t('settings.voices.title', {
-        prayer: t(`common.prayers.${prayer}`),
+        prayer: getSalahName(t, prayer),
       })}
       kind={getVoiceKind(prayer)}
       selectedId={selectedId}

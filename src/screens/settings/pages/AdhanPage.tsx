@@ -8,6 +8,7 @@ import { Banner } from '../../../components/ui/Banner';
 import { CardGroup } from '../../../components/ui/CardGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Switch } from '../../../components/ui/Switch';
+import { getSalahName } from '../../../i18n/salahName';
 import { ADHAN_PRAYERS, type AdhanPrayer } from '../../../prayer/prayerDay';
 import type { PlaybackFailure } from '../../../runtime/adhanAnnouncer';
 import { localeAtom, playbackFailureAtom } from '../../../state/atoms';
@@ -38,7 +39,7 @@ function PlaybackFailureBanner({
       icon={TriangleAlert}
       surface="dangerTinted"
       title={t('settings.adhan.failure.title', {
-        prayer: t(`common.prayers.${prayer}`),
+        prayer: getSalahName(t, prayer),
       })}
       message={t(`settings.adhan.failure.${reason}`, {
         date: formatDate(getLocalDate(at, timezone)),
@@ -59,7 +60,7 @@ function PrayerRow({ prayer, onChooseVoice }: PrayerProps) {
   const [prefs, updatePrefs] = useAdhanPrefs();
   const { enabled, voiceId } = prefs[prayer];
   const voiceLabel = useVoiceLabel(getVoiceKind(prayer), voiceId);
-  const name = t(`common.prayers.${prayer}`);
+  const name = getSalahName(t, prayer);
   return (
     <ListRow
       title={name}
