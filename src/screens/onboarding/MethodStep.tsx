@@ -12,13 +12,13 @@ import {
 import { Banner } from '../../components/ui/Banner';
 import { CardGroup } from '../../components/ui/CardGroup';
 import { RadioRow } from '../../components/ui/ListRow';
-import { useBackButton } from '../../components/ui/useBackButton';
 import { CHIME_VOICE_ID, DEFAULT_ADHAN_PREFS } from '../../settings/adhanPrefs';
 import { settingsAtom } from '../../state/atoms';
 import { useRuntime } from '../../state/runtimeContext';
 import { isShiaMethodSelector } from '../../state/settingsSelectors';
 import { AsrSchoolPicker } from './AsrSchoolPicker';
 import type { StepProps } from './steps';
+import { useBackAction } from './useBackAction';
 
 const CHIME_ADHAN_PREFS = mapValues(DEFAULT_ADHAN_PREFS, pref => ({
   ...pref,
@@ -31,7 +31,7 @@ export function MethodStep({ onBack, onNext }: StepProps) {
   const { method } = useRecoilValue(settingsAtom);
   const isShiaMethod = useRecoilValue(isShiaMethodSelector);
   const methodOptions = useMethodOptions();
-  useBackButton(onBack);
+  const backAction = useBackAction(onBack);
 
   function confirmMethod() {
     adhanPrefs.update(isShiaMethod ? CHIME_ADHAN_PREFS : DEFAULT_ADHAN_PREFS);
@@ -40,11 +40,7 @@ export function MethodStep({ onBack, onNext }: StepProps) {
 
   return (
     <FormLayout
-      secondaryAction={{
-        label: t('common.back'),
-        onPress: onBack,
-        testID: 'onboarding-back',
-      }}
+      secondaryAction={backAction}
       primaryAction={{
         label: t('common.continue'),
         onPress: confirmMethod,

@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { FormLayout } from '../../components/location/FormLayout';
-import { useBackButton } from '../../components/ui/useBackButton';
 import { MosqueFinder } from '../mosqueSearch/MosqueFinder';
 import type { StepProps } from './steps';
+import { useBackAction } from './useBackAction';
 
 export function MosqueStep({ onBack, onNext }: StepProps) {
   const { t } = useTranslation();
-  useBackButton(onBack);
+  const backAction = useBackAction(onBack);
   return (
     <FormLayout
-      secondaryAction={{
-        label: t('common.back'),
-        onPress: onBack,
-        testID: 'onboarding-back',
-      }}
+      secondaryAction={backAction}
       primaryAction={{
         label: t('onboarding.mosque.skip'),
         surface: 'tinted',
