@@ -4,6 +4,10 @@ import { getLaunchOptions } from './scripts/preview/chromium';
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/servePreview.ts',
+  projects: [
+    { name: 'acceptance', testIgnore: 'layout.spec.ts' },
+    { name: 'layout', testMatch: 'layout.spec.ts' },
+  ],
   fullyParallel: true,
   reporter: 'list',
   timeout: 120_000,

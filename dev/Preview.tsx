@@ -13,6 +13,8 @@ export function Preview({ setup }: { setup: PreviewSetup }) {
   async function handleStart(startedRuntime: AppRuntime) {
     const { locale } = startedRuntime;
     setRuntime(startedRuntime);
+    // For the browser's console, and for the layout tests.
+    Object.assign(window, { runtime: startedRuntime });
     setDirection(locale.get().direction);
     locale.subscribe(() => setDirection(locale.get().direction));
     await setup.runSteps(startedRuntime);

@@ -16,6 +16,7 @@ import {
 import { startPreview } from './preview/startPreview';
 
 const TRANSITION_WAIT_MS = 500;
+const PAGE_TIMEOUT_MS = 120_000;
 const RESIZE_WAIT_MS = 250;
 const SIZE_NAMES = Object.keys(WINDOW_SIZES) as WindowSizeName[];
 
@@ -77,6 +78,7 @@ async function takeScreenshots() {
       baseURL: preview.url,
       reducedMotion: 'reduce',
     });
+    context.setDefaultTimeout(PAGE_TIMEOUT_MS);
     for (const { scenario, params } of pendingJobs) {
       await captureScenario(context, scenario, params).catch((error: Error) =>
         reportFault(scenario, error.message),
