@@ -8,8 +8,7 @@ import { SCENARIOS } from '../dev/scenarios/allScenarios';
 import { getLaunchOptions } from './preview/chromium';
 import { findLayoutFaults } from './preview/findLayoutFaults';
 import {
-  openScenario,
-  setWindowSize,
+  openAtEachSize,
   WINDOW_SIZES,
   type WindowSizeName,
 } from './preview/previewPage';
@@ -17,7 +16,6 @@ import { startPreview } from './preview/startPreview';
 
 const TRANSITION_WAIT_MS = 500;
 const PAGE_TIMEOUT_MS = 120_000;
-const RESIZE_WAIT_MS = 250;
 const SIZE_NAMES = Object.keys(WINDOW_SIZES) as WindowSizeName[];
 
 const { values: options } = parseArgs({
@@ -43,17 +41,14 @@ async function captureScenario(
   const name = [scenario, ...new URLSearchParams(params).values()].join('_');
   const page = await context.newPage();
   page.on('pageerror', error => reportFault(name, error.message));
-  for (const [index, sizeName] of sizeNames.entries()) {
-    await setWindowSize(page, sizeName);
-    if (index === 0 || SCENARIOS[scenario]?.runSteps) {
-      await openScenario(
-        page,
-        scenario,
-        Object.fromEntries(new URLSearchParams(params)),
-      );
-      await page.waitForTimeout(TRANSITION_WAIT_MS - RESIZE_WAIT_MS);
-    }
-    await page.waitForTimeout(RESIZE_WAIT_MS);
+  const paramsByName = Object.fromEntries(new URLSearchParams(params));
+  for await (const sizeName of openAtEachSize(
+    page,
+    sizeNames,
+    scenario,
+    paramsByName,
+  )) {
+    await page.waitForTimeout(TRANSITION_WAIT_MS);
     await page.screenshot({
       path: join(options.output, sizeName, `${name}.png`),
     });
@@ -86,9 +81,7 @@ async function takeScreenshots() {
     }
   }
 
-  await Promise.all(
-    Array.from({ length: Math.ceil(availableParallelism() / 2) }, runWorker),
-  );
+  await Promise.all(Array.from({ length: availableParallelism() }, runWorker));
   await browser.close();
   await preview.stop();
   console.log(

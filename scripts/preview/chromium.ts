@@ -25,6 +25,7 @@ export function getLaunchOptions(): LaunchOptions {
     args: [
       '--autoplay-policy=no-user-gesture-required',
       '--font-render-hinting=none',
+      '--disable-gpu',
     ],
   };
 }

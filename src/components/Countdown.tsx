@@ -9,6 +9,7 @@ import { AppText, type AppTextProps, type Tone } from './ui/AppText';
 const UNIT_SCALE = 0.42;
 /** Arabic-Indic digits have no tabular forms, so a minimum width keeps the line still. */
 const SECONDS_WIDTH_EM = 1.3;
+const LEFT_TO_RIGHT = { direction: 'ltr', writingDirection: 'ltr' } as const;
 
 interface CountdownProps {
   targetTime: number;
@@ -26,7 +27,7 @@ function SecondsText({
   return (
     <AppText
       {...textProps}
-      style={{ minWidth: SECONDS_WIDTH_EM * textProps.size }}
+      style={[LEFT_TO_RIGHT, { minWidth: SECONDS_WIDTH_EM * textProps.size }]}
     >
       {formatDigits(padTwoDigits(seconds))}
     </AppText>

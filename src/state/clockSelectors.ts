@@ -6,10 +6,12 @@ import { getWeekday, THURSDAY } from '../time/calendarDates';
 import {
   deviceNoticeAtom,
   iqamahEntriesAtom,
+  isConnectedAtom,
   minuteAtom,
   mosqueDetailsAtom,
   scheduleAtom,
   settingsAtom,
+  syncStatusAtom,
 } from './atoms';
 import {
   activeAnnouncementsSelector,
@@ -87,4 +89,13 @@ export const clockFooterSelector = createSelector('clockFooter', get => {
     !get(settingsAtom).largeTextOn &&
     get(activeAnnouncementsSelector).length > 0;
   return hasTicker ? 'TICKER' : 'NONE';
+});
+
+/** The age of the mosque data while the offline badge is due; otherwise null. */
+export const offlineAgeMsSelector = createSelector('offlineAgeMs', get => {
+  const status = get(syncStatusAtom);
+  if (!status || (get(isConnectedAtom) && status.syncState === 'FRESH')) {
+    return null;
+  }
+  return get(minuteAtom) - Date.parse(status.lastSyncedAt);
 });

@@ -12,12 +12,11 @@ import { colorSchemeSelector } from '../state/selectors';
 import { getPalette, type Palette } from './palettes';
 import {
   MAX_FONT_SCALE,
+  MIN_TABLET_SIDE,
   SPACE,
   TEXT_VARIANTS,
   type TextVariant,
 } from './tokens';
-
-const MIN_TABLET_SIDE = 520;
 
 export interface Theme {
   themeId: ThemeId;

@@ -17,10 +17,13 @@ export const RADII = {
   pill: 999,
 } as const;
 
+/** A window whose shorter side is below this gets the phone layouts. */
+export const MIN_TABLET_SIDE = 520;
 export const MIN_TOUCH_SIZE = 48;
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.4;
 export const TRANSITION_MS = 180;
+export const BACKDROP_COLOR = 'rgba(0, 0, 0, 0.55)';
 
 /** Font sizes on a tablet and on a phone, before the system's font scale. */
 export const TEXT_VARIANTS = {

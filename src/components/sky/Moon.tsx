@@ -9,6 +9,15 @@ import { getMoonPath } from './moonPath';
 /** For artwork, where a new moon would leave the picture empty. */
 export const CRESCENT_ELONGATION_DEG = 58;
 
+/** Without them, a full moon would look like the sun. */
+const CRATERS = [
+  { cx: -32, cy: -34, r: 24 },
+  { cx: 34, cy: -8, r: 16 },
+  { cx: -8, cy: 44, r: 13 },
+  { cx: -58, cy: 20, r: 9 },
+  { cx: 46, cy: 44, r: 7 },
+];
+
 interface MoonProps extends BodyPosition {
   /** Replaces the current phase. */
   elongationDeg?: number;
@@ -31,6 +40,9 @@ export function Moon({ elongationDeg, ...position }: MoonProps) {
     >
       <Circle r={BODY_RADIUS} fill={SKY_FOREGROUND.moon} fillOpacity={0.12} />
       <Path d={litPath} fill={SKY_FOREGROUND.moon} />
+      {CRATERS.map(crater => (
+        <Circle key={crater.cx} {...crater} fill="black" fillOpacity={0.08} />
+      ))}
     </Halo>
   );
 }

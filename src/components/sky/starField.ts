@@ -1,7 +1,8 @@
 import { range } from 'lodash-es';
 import type { Size } from '../ui/useMeasuredSize';
 
-const AREA_PER_STAR = 3400;
+/** The count follows the sky's side rather than its area, so that a phone's sky is not bare. */
+const STARS_PER_POINT = 0.25;
 const CLEARANCE = 6;
 
 /** `x` is measured from the start edge. */
@@ -20,7 +21,7 @@ export interface Star {
 
 /** A repeatable value in [0, 1), so that stars keep their positions between renders. */
 function hashToFraction(seed: number): number {
-  return Math.abs(Math.sin(seed * seed + 1) * 10_000) % 1;
+  return Math.abs(Math.sin(12.9898 * (seed + 1)) * 43_758.5453) % 1;
 }
 
 function isInside({ x, y }: Star, area: Rectangle): boolean {
@@ -49,7 +50,7 @@ export function createStarField(
   { width, height }: Size,
   excludedAreas: Rectangle[],
 ): Star[] {
-  return range(Math.round((width * height) / AREA_PER_STAR))
+  return range(Math.round(Math.sqrt(width * height) * STARS_PER_POINT))
     .map(index => {
       const magnitude = hashToFraction(3 * index + 2) ** 2;
       return {

@@ -12,7 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEasedValue } from '../../theme/motion';
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
-import { RADII, SPACE } from '../../theme/tokens';
+import { BACKDROP_COLOR, RADII, SPACE } from '../../theme/tokens';
 import { useIsKeyboardObscuring } from '../useIsKeyboardObscuring';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(({ colors, isCompact }) => {
     backdrop: {
       position: 'absolute',
       inset: 0,
-      backgroundColor: 'rgba(0, 0, 0, 0.55)',
+      backgroundColor: BACKDROP_COLOR,
     },
     positioner: {
       flex: 1,

@@ -31,18 +31,13 @@ export function StateMessage({
       testID={testID}
     >
       <IconTile icon={icon} size={isCompact ? 48 : 88} />
-      <AppText
-        role="heading"
-        variant="heading"
-        isCentered
-        style={styles.spaced}
-      >
+      <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
       <AppText tone="secondary" isCentered style={styles.message}>
         {message}
       </AppText>
-      {action && <Button style={styles.spaced} {...action} />}
+      {action && <Button style={styles.action} {...action} />}
     </ScrollView>
   );
 }
@@ -55,6 +50,7 @@ const useStyles = createThemedStyles(({ isCompact }) => ({
     gap: isCompact ? SPACE.xs : SPACE.sm,
     padding: isCompact ? SPACE.sm : SPACE.xl,
   },
-  spaced: { marginTop: isCompact ? SPACE.xs : SPACE.lg },
-  message: { maxWidth: 460 },
+  action: { marginTop: isCompact ? SPACE.md : SPACE.lg },
+  title: { marginTop: isCompact ? SPACE.xs : SPACE.lg },
+  message: { maxWidth: 520 },
 }));

@@ -2,20 +2,21 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { SkyGradient } from '../../components/sky/SkyGradient';
-import { useSkyColors } from '../../components/sky/useSkyColors';
+import type { SkyColors } from '../../theme/skyPalettes';
 import { TopBar } from './TopBar';
 import { useBurnInOffset } from './useBurnInOffset';
 import { useClockLayout } from './useClockLayout';
 
 /** A sky that fills the screen, with `children` centred on it. */
-export function FullSky({ children }: PropsWithChildren) {
+export function FullSky({
+  colors,
+  children,
+}: PropsWithChildren<{ colors: SkyColors }>) {
   const { width, height } = useSafeAreaFrame();
   const { topBar } = useClockLayout();
-  // Text reaches the lower edge here, so the bright horizon is left out.
-  const [top, middle] = useSkyColors();
   return (
     <View style={styles.sky}>
-      <SkyGradient colors={[top, top, middle]} width={width} height={height} />
+      <SkyGradient colors={colors} width={width} height={height} />
       <View style={[StyleSheet.absoluteFill, useBurnInOffset()]}>
         <View
           style={[

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Countdown } from '../../components/Countdown';
+import { useSkyColors } from '../../components/sky/useSkyColors';
 import { AppText } from '../../components/ui/AppText';
 import { FitToWidth } from '../../components/ui/FitToWidth';
 import type { PrayerPeriod } from '../../prayer/timeline';
@@ -15,8 +16,10 @@ export function LargeTextClock({ period }: { period: PrayerPeriod }) {
   const { heading, accessibilityLabel } = useNextPrayerText(period.next);
   const { topBar, footerHeight } = useClockLayout();
   const shortSide = Math.min(width, height - topBar.height - footerHeight);
+  // Text reaches the lower edge here, so the bright horizon is left out.
+  const [top, middle] = useSkyColors();
   return (
-    <FullSky>
+    <FullSky colors={[top, top, middle]}>
       <CurrentTime size={0.5 * shortSide} />
       <FitToWidth>
         <View

@@ -27,20 +27,21 @@ function NightSky({ period, textAreas }: LivingSkyProps) {
   const { sky, orbit, scale } = useClockLayout();
   const progress = getPeriodProgress(period, useRecoilValue(minuteAtom));
   // The moon moves through the night, so that it does not burn in.
+  const moonTravel = orbit.width / 2;
   const moon = {
-    x: orbit.x + progress * orbit.width,
+    x: orbit.x + progress * moonTravel,
     y: orbit.y,
     radius: MOON_RADIUS * scale,
   };
-  const moonPath = {
+  const moonArea = {
     ...getBoundingSquare({ ...moon, x: orbit.x }),
-    width: orbit.width + 2 * moon.radius,
+    width: moonTravel + 2 * moon.radius,
   };
   return (
     <>
       <Stars
         {...sky}
-        excludedAreas={[...textAreas, moonPath]}
+        excludedAreas={[...textAreas, moonArea]}
         isTwinkling={useIsClockVisible()}
       />
       <Moon {...moon} />

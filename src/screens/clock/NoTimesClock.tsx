@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
+import { useSkyColors } from '../../components/sky/useSkyColors';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { settingsAtom } from '../../state/atoms';
@@ -24,7 +25,7 @@ export function NoTimesClock() {
   const hasLocation = useRecoilValue(settingsAtom).latitude !== null;
   const textKey = hasLocation ? 'clock.notices.WRONG_DATE' : 'clock.noLocation';
   return (
-    <FullSky>
+    <FullSky colors={useSkyColors()}>
       <CurrentTime size={180 * scale} />
       <View style={styles.texts}>
         <AppText role="heading" variant="display" tone="sky" isCentered>

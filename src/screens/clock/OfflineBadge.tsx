@@ -1,21 +1,19 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRecoilValue } from 'recoil';
 import { SkyChip } from '../../components/SkyChip';
-import { isConnectedAtom, minuteAtom, syncStatusAtom } from '../../state/atoms';
 import { useFormatter } from '../../state/LocaleProvider';
 
-export function OfflineBadge({ fontSize }: { fontSize: number }) {
+interface OfflineBadgeProps {
+  ageMs: number;
+  fontSize: number;
+}
+
+/** The wrapper keeps the badge at its full width while the names beside it are shortened. */
+export function OfflineBadge({ ageMs, fontSize }: OfflineBadgeProps) {
   const { t } = useTranslation();
   const { formatAge, joinParts } = useFormatter();
-  const status = useRecoilValue(syncStatusAtom);
-  const isConnected = useRecoilValue(isConnectedAtom);
-  const minute = useRecoilValue(minuteAtom);
-  if (!status || (isConnected && status.syncState === 'FRESH')) {
-    return null;
-  }
-  const age = formatAge(minute - Date.parse(status.lastSyncedAt));
+  const age = formatAge(ageMs);
   return (
     <View>
       <SkyChip

@@ -17,7 +17,7 @@ function getDensity(chipCount: number) {
     return { textScale: 1, chipSize: 25 };
   }
   return chipCount <= 4
-    ? { textScale: 0.94, chipSize: 22 }
+    ? { textScale: 0.94, chipSize: 21 }
     : { textScale: 0.84, chipSize: 20 };
 }
 

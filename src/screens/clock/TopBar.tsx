@@ -12,6 +12,7 @@ import {
   mosquePlaybackAtom,
   scheduleAtom,
 } from '../../state/atoms';
+import { offlineAgeMsSelector } from '../../state/clockSelectors';
 import { placeNameSelector } from '../../state/selectors';
 import { toAbsoluteStyle } from './clockLayout';
 import { MiniPlayer } from './MiniPlayer';
@@ -23,11 +24,13 @@ function PlaceChips({ fontSize }: { fontSize: number }) {
   const navigation = useNavigation();
   const placeName = useRecoilValue(placeNameSelector);
   const mosque = useRecoilValue(mosqueDetailsAtom);
-  // The mini player takes the space of the place name.
+  const offlineAgeMs = useRecoilValue(offlineAgeMsSelector);
   const hasMiniPlayer = useRecoilValue(mosquePlaybackAtom) !== null;
+  const { isStacked } = useClockLayout();
+  const isBarFull = hasMiniPlayer || (isStacked && offlineAgeMs !== null);
   return (
     <>
-      {placeName !== '' && !hasMiniPlayer && (
+      {placeName !== '' && !isBarFull && (
         <SkyChip
           icon={MapPin}
           label={placeName}
@@ -47,7 +50,9 @@ function PlaceChips({ fontSize }: { fontSize: number }) {
           testID="mosque-chip"
         />
       )}
-      <OfflineBadge fontSize={fontSize} />
+      {offlineAgeMs !== null && (
+        <OfflineBadge ageMs={offlineAgeMs} fontSize={fontSize} />
+      )}
     </>
   );
 }

@@ -47,13 +47,14 @@ function arrangeSideBySide(
   scale: number,
 ): SkyRegions {
   const top = topBar.y + topBar.height;
-  const ringTop = top - 4 * scale;
+  // On a phone the bar is taller than its chips, to hold full-size touch targets.
+  const ringTop = topBar.y + topBar.height / 2 + 36 * scale;
   const ringSize = Math.min(
     1.08 * RING_SIZE * scale,
-    sky.height - ringTop - 32 * scale,
+    sky.height - ringTop - 24 * scale,
   );
   const ringX = sky.width - topBar.x - 16 * scale - ringSize;
-  const orbitX = ringX - 78 * scale;
+  const orbitX = Math.min(ringX - 78 * scale, topBar.x + 860 * scale);
   return {
     summary: {
       x: topBar.x,
@@ -63,14 +64,14 @@ function arrangeSideBySide(
     },
     ring: {
       x: ringX,
-      y: ringTop + 0.25 * (sky.height - ringTop - ringSize),
+      y: ringTop + 0.2 * (sky.height - ringTop - ringSize),
       width: ringSize,
       height: ringSize,
     },
     orbit: {
       x: orbitX,
       y: top + 52 * scale,
-      width: 42 * scale,
+      width: ringX - 36 * scale - orbitX,
       height: sky.height - top - 52 * scale,
     },
   };
@@ -89,7 +90,7 @@ function arrangeStacked(
       x: topBar.x,
       y: top,
       width: topBar.width,
-      height: ringY - top - 12 * scale,
+      height: ringY - top - 28 * scale,
     },
     ring: {
       x: (sky.width - ringSize) / 2,
@@ -123,16 +124,19 @@ export function computeClockLayout({
   const margin = Math.max(sideInset + 4, (isStacked ? 36 : 52) * scale);
 
   const rowWidth = width - 2 * Math.max(sideInset, 20 * scale);
-  const rowScale = isStacked ? scale : Math.min(labelScale, rowWidth / 1240);
+  const isPhone = scale < MIN_LABEL_SCALE;
+  const rowScale = isStacked
+    ? scale
+    : Math.min(isPhone ? 1.15 * scale : scale, rowWidth / 1240);
   const row = {
     width: rowWidth,
     cellHeight: (hasIqamah ? 168 : 144) * rowScale,
-    padding: scale < MIN_LABEL_SCALE ? 6 : 18 * scale,
+    padding: isPhone ? 6 : 18 * scale,
   };
   const rowHeight = (isStacked ? 2 : 1) * row.cellHeight + 2 * row.padding;
   const footerHeight = {
     NONE: 0,
-    TICKER: 58 * labelScale,
+    TICKER: (isPhone ? 50 : 58) * labelScale,
     NOTICE: 84 * labelScale,
   }[footer];
   // The home indicator hides by itself, so half of its inset keeps the content clear.
@@ -144,7 +148,7 @@ export function computeClockLayout({
   };
   const topBar = {
     x: margin,
-    y: insets.top + (scale < MIN_LABEL_SCALE ? 4 : 20 * scale),
+    y: insets.top + (isPhone ? 2 : 20 * scale),
     width: width - 2 * margin,
     height: Math.max(MIN_TOUCH_SIZE, 52 * scale),
   };

@@ -139,8 +139,8 @@ function useMuteChips(): ChipContent[] {
 export function useStatusChips(): ChipContent[] {
   return [
     ...useRamadanChips(),
+    ...useMuteChips(),
     ...useMosqueChips(),
     ...useCalendarChips(),
-    ...useMuteChips(),
   ];
 }

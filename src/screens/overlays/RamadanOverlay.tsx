@@ -8,7 +8,13 @@ import type { RamadanAlert } from '../../runtime/alertDispatcher';
 import { minuteAtom } from '../../state/atoms';
 import { useFormatter } from '../../state/LocaleProvider';
 import { useRuntime } from '../../state/runtimeContext';
-import { LAUNCH_COLOR, RADII, SKY_FOREGROUND, SPACE } from '../../theme/tokens';
+import {
+  BACKDROP_COLOR,
+  LAUNCH_COLOR,
+  RADII,
+  SKY_FOREGROUND,
+  SPACE,
+} from '../../theme/tokens';
 import { useClockLayout } from '../clock/useClockLayout';
 import { BorderGlow } from './BorderGlow';
 
@@ -34,7 +40,7 @@ export function RamadanOverlay({ alert, hasCountdown }: RamadanOverlayProps) {
       aria-live="polite"
       accessibilityHint={t('alerts.tapToDismiss')}
       onPress={alerts.dismissRamadanStage}
-      style={styles.overlay}
+      style={[styles.overlay, hasCountdown && styles.backdrop]}
       testID={`ramadan-alert-${alert.stage}`}
     >
       <BorderGlow pulseHz={RAMADAN_STAGES[alert.stage].pulseHz} />
@@ -61,6 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  backdrop: { backgroundColor: BACKDROP_COLOR },
   card: {
     alignItems: 'center',
     paddingHorizontal: SPACE.section,
