@@ -41,5 +41,3 @@ export function createFakeServices(now: string, fetch = rejectRequest) {
     fetch,
   } satisfies AppServices;
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

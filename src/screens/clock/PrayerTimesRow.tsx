@@ -1,4 +1,5 @@
-import { chunk, sumBy } from 'lodash-es';
+import { chunk, isEqual, sumBy } from 'lodash-es';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
@@ -44,7 +45,7 @@ function RowLegend({ relativeDay, cells }: TimesRow) {
   );
 }
 
-export function PrayerTimesRow({ timesRow }: { timesRow: TimesRow }) {
+function PrayerCells({ timesRow }: { timesRow: TimesRow }) {
   const styles = useStyles();
   const { row, rowScale, isStacked } = useClockLayout();
   const hasIqamah = useRecoilValue(mosqueDetailsAtom) !== null;
@@ -76,6 +77,9 @@ export function PrayerTimesRow({ timesRow }: { timesRow: TimesRow }) {
     </View>
   );
 }
+
+/** Its selector builds a new row each minute, but the content changes only a few times a day. */
+export const PrayerTimesRow = memo(PrayerCells, isEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { alignItems: 'center' },

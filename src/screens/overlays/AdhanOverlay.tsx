@@ -21,6 +21,7 @@ import { useClockLayout } from '../clock/useClockLayout';
 import { Calligraphy } from './Calligraphy';
 import { ConcentricCircles } from './ConcentricCircles';
 import { DuaText } from './DuaText';
+import { useAnnouncement } from './useAnnouncement';
 
 const FADE_IN_MS = 450;
 const CALL_TO_PRAYER_ARABIC = 'حَيَّ عَلَى الصَّلَاةِ';
@@ -40,17 +41,20 @@ function PrayerAnnouncement({
   const iqamahText =
     iqamah &&
     `${t(iqamah.jumuah ? 'common.khutbah' : 'common.iqamah')} ${formatTime(iqamah.jumuah?.khutbahTime ?? iqamah.time)}`;
+  const heading = t(adhan.isTrial ? 'alerts.trial' : 'alerts.timeFor');
+  const prayerName = getSalahName(t, adhan.prayer);
+  useAnnouncement(`${heading} ${prayerName}`);
   return (
     <>
       <Calligraphy size={72 * scale} tone="sky">
         {CALL_TO_PRAYER_ARABIC}
       </Calligraphy>
       <AppText size={40 * scale} weight="Medium" tone="sky">
-        {t(adhan.isTrial ? 'alerts.trial' : 'alerts.timeFor')}
+        {heading}
       </AppText>
       <FitToWidth>
         <AppText size={190 * scale} weight="Bold" tone="sky">
-          {getSalahName(t, adhan.prayer)}
+          {prayerName}
         </AppText>
       </FitToWidth>
       <FitToWidth>
@@ -75,7 +79,7 @@ export function AdhanOverlay({ adhan }: { adhan: ActiveAdhan }) {
   return (
     <Pressable
       role="button"
-      aria-live="assertive"
+
       onPress={alerts.dismissAdhan}
       style={StyleSheet.absoluteFill}
       testID="alert-overlay"

@@ -12,6 +12,7 @@ import { useRuntime } from '../../state/runtimeContext';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { getIqamahHeading } from '../clock/iqamahHeading';
 import { useClockLayout } from '../clock/useClockLayout';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Covers only the row of times, so that the time and an iftar countdown stay in view. */
 export function IqamahOverlay({ entry }: { entry: IqamahEntry }) {
@@ -29,6 +30,8 @@ export function IqamahOverlay({ entry }: { entry: IqamahEntry }) {
   const heading = getIqamahHeading(t, entry);
   const durationText = formatDuration(entry.time - useRecoilValue(minuteAtom));
   const align = isStacked ? 'center' : 'start';
+  const accessibilityLabel = `${heading} ${durationText}`;
+  useAnnouncement(accessibilityLabel);
   return (
     <View
       style={[
@@ -41,8 +44,7 @@ export function IqamahOverlay({ entry }: { entry: IqamahEntry }) {
       ]}
     >
       <Touchable
-        aria-label={`${heading} ${durationText}`}
-        aria-live="polite"
+        aria-label={accessibilityLabel}
         accessibilityHint={t('alerts.tapToDismiss')}
         onPress={alerts.dismissIqamah}
         style={[

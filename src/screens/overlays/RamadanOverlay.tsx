@@ -17,6 +17,7 @@ import {
 } from '../../theme/tokens';
 import { useClockLayout } from '../clock/useClockLayout';
 import { BorderGlow } from './BorderGlow';
+import { useAnnouncement } from './useAnnouncement';
 
 interface RamadanOverlayProps {
   alert: RamadanAlert;
@@ -33,11 +34,12 @@ export function RamadanOverlay({ alert, hasCountdown }: RamadanOverlayProps) {
   const durationText = formatDuration(
     alert.targetTime - useRecoilValue(minuteAtom),
   );
+  const accessibilityLabel = `${heading} ${durationText}`;
+  useAnnouncement(accessibilityLabel);
   return (
     <Pressable
       role="button"
-      aria-label={`${heading} ${durationText}`}
-      aria-live="polite"
+      aria-label={accessibilityLabel}
       accessibilityHint={t('alerts.tapToDismiss')}
       onPress={alerts.dismissRamadanStage}
       style={[styles.overlay, hasCountdown && styles.backdrop]}
