@@ -14,7 +14,7 @@ const MAX_TITLE_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 500;
 const MAX_URL_LENGTH = 2000;
 const MAX_ANNOUNCEMENT_COUNT = 50;
-const MAX_RECORDING_COUNT = 500;
+const MAX_RECORDING_COUNT = 2000;
 const MAX_DONATION_OPTION_COUNT = 20;
 
 /** Control characters other than white space, and unpaired surrogates. */

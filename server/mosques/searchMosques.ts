@@ -13,6 +13,8 @@ import { toLocation } from './location';
 
 /** Bounds the work for a query such as "masjid", which matches half of all mosques. */
 export const MAX_CANDIDATE_COUNT = 500;
+/** Lower, because a row costs more from the location index than from the key index. */
+const NEARBY_CANDIDATE_COUNT = 150;
 
 const RESULT_COLUMNS = ['id', 'name', 'city', 'lat', 'lng'] as const;
 
@@ -40,7 +42,7 @@ function findNearbyMatches(
   terms: SearchTerm[],
   origin: Coordinates,
 ) {
-  const nearest = selectNearest(database, origin, MAX_CANDIDATE_COUNT);
+  const nearest = selectNearest(database, origin, NEARBY_CANDIDATE_COUNT);
   return database
     .selectFrom(nearest.select('search_keys').as('nearest'))
     .select(RESULT_COLUMNS)
