@@ -1,3 +1,5 @@
+const babelConfig = require('./babel.config');
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -8,6 +10,25 @@ const ES_MODULE_PACKAGES = [
 
 const transformIgnorePatterns = [
   `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+];
+
+// Jest does not expand <rootDir> in a transform's pattern.
+const APP_SOURCE_PATTERN = `^${__dirname.replace(/\W/g, '.')}/(src/.*|App)\\.tsx?$`;
+
+// As on the phone, an app module is evaluated at its first use. Presets run last to first.
+const inlineRequiresTransform = [
+  'babel-jest',
+  {
+    configFile: false,
+    presets: [
+      {
+        plugins: [
+          require.resolve('metro-transform-plugins/private/inline-requires-plugin'),
+        ],
+      },
+      ...babelConfig.presets,
+    ],
+  },
 ];
 
 const createNodeProject = name => ({
@@ -22,6 +43,7 @@ const createReactNativeProject = (name, testPattern) => ({
   preset: '@react-native/jest-preset',
   testMatch: [testPattern],
   transformIgnorePatterns,
+
   setupFiles: ['<rootDir>/test/support/setUpReactNative.ts'],
   moduleNameMapper: {
     // The build that Metro resolves on the phone.
@@ -32,12 +54,20 @@ const createReactNativeProject = (name, testPattern) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  // A test that loads a module lazily also waits for Babel, when the cache is cold.
+  testTimeout: 300_000,
   projects: [
     createNodeProject('unit'),
     createNodeProject('server'),
     createNodeProject('soak'),
     createReactNativeProject('app', '<rootDir>/test/app/**/*.test.{ts,tsx}'),
+    {
+      ...createReactNativeProject(
+        'startup',
+        '<rootDir>/test/startup/*.test.tsx',
+      ),
+      transform: { [APP_SOURCE_PATTERN]: inlineRequiresTransform },
+    },
     createReactNativeProject('bench', '<rootDir>/bench/**/*.bench.tsx'),
   ],
 };
