@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../state/LocaleProvider';
 import { useTickValue } from '../state/runtimeContext';
+import { LEFT_TO_RIGHT } from '../theme/fonts';
 import { createThemedStyles, useTheme } from '../theme/ThemeProvider';
 import { padTwoDigits, splitDuration } from '../time/durations';
 import { AppText, type AppTextProps, type Tone } from './ui/AppText';
@@ -9,7 +10,6 @@ import { AppText, type AppTextProps, type Tone } from './ui/AppText';
 const UNIT_SCALE = 0.42;
 /** Arabic-Indic digits have no tabular forms, so a minimum width keeps the line still. */
 const SECONDS_WIDTH_EM = 1.3;
-const LEFT_TO_RIGHT = { direction: 'ltr', writingDirection: 'ltr' } as const;
 
 interface CountdownProps {
   targetTime: number;

@@ -4,6 +4,12 @@ import type { FontWeight } from './tokens';
 /** For the adhan and the dua only. */
 export const CALLIGRAPHY_FONT_FAMILY = 'Amiri-Regular';
 
+/** For a number, whose digits and sign run left to right in every language. */
+export const LEFT_TO_RIGHT = {
+  direction: 'ltr',
+  writingDirection: 'ltr',
+} as const;
+
 const ARABIC_SCRIPT_PATTERN =
   /[\u0600-\u06FF\u0750-\u077F\uFB50-\uFDFF\uFE70-\uFEFC]/;
 const RTL_FIRST_LETTER_PATTERN =

@@ -8,6 +8,7 @@ import {
   type CoordinateError,
 } from '../../location/parseCoordinates';
 import { useFormatter } from '../../state/LocaleProvider';
+import { LEFT_TO_RIGHT } from '../../theme/fonts';
 import { TextField } from '../ui/TextField';
 
 /** The position of the Kaʿbah. */
@@ -45,7 +46,7 @@ export function CoordinateField({
       }
       maxLength={MAX_COORDINATE_LENGTH}
       style={styles.field}
-      inputStyle={styles.input}
+      inputStyle={LEFT_TO_RIGHT}
       testID={`${axis}-field`}
       {...fieldProps}
     />
@@ -54,6 +55,4 @@ export function CoordinateField({
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
-  // The minus sign stays before its number in a right-to-left layout.
-  input: { direction: 'ltr', writingDirection: 'ltr' },
 });
