@@ -32,7 +32,12 @@ export function VoiceRow({
   const isPlaying = useRecoilValue(previewVoiceIdAtom) === id;
   const rowProps = { title, subtitle: description, testID: `voice-${id}` };
   if (!voice.isAvailable) {
-    return <ListRow tone="secondary" {...rowProps} />;
+    // A missing voice cannot be selected, but the list still shows the current selection.
+    return isSelected ? (
+      <RadioRow {...rowProps} isSelected onSelect={onSelect} />
+    ) : (
+      <ListRow tone="secondary" {...rowProps} />
+    );
   }
   return (
     <RadioRow
